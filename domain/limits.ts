@@ -1,0 +1,11 @@
+export const MAX_FILE_BYTES = 2 ** 31;
+export const MAX_LIST_ITEM_COUNT = 200;
+export const MAX_LAYER_COUNT = 32;
+export const MAX_LAYER_TEXT_LENGTH = 2000;
+export const MAX_PROGRAM_NAME_LENGTH = 40;
+export const MAX_PROGRAM_COUNT = 500;
+export const MAX_SLOT_COUNT = 700;
+export const MAX_SCAN_CODE_BYTES = 1024;
+export const MAX_DATAGRAM_BYTES = 2048;
+export const MIN_RESOLUTION_PX = 64;
+export const MAX_IMAGE_DURATION_SEC = 3600;
