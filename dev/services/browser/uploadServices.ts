@@ -1,0 +1,5 @@
+import type { UploadServices } from '@/services/uploadServices';
+
+export function createBrowserUploadServices(): UploadServices {
+  return {};
+}

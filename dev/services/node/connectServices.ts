@@ -1,0 +1,5 @@
+import type { ConnectServices } from '@/services/connectServices';
+
+export function createNodeConnectServices(_discoveryPort: number): ConnectServices {
+  return {};
+}

@@ -1,0 +1,12 @@
+/** A file on a device, with the headers that authorize reading it. */
+export interface MediaSource {
+  uri: string;
+  headers?: Record<string, string>;
+  /** Identifies the content across addresses and tokens: hotspot devices share one address. */
+  cacheKey: string;
+}
+
+export interface MediaSourceService {
+  /** A React hook: returns what expo-image or expo-video can load, or `null` while that is not ready. */
+  useLoadableSource: (source: MediaSource) => MediaSource | null;
+}

@@ -1,0 +1,5 @@
+import type { ConnectServices } from '@/services/connectServices';
+
+export function createNativeConnectServices(): ConnectServices {
+  return {};
+}
