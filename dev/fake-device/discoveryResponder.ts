@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { z } from 'zod';
 import { PROTOCOL_VERSION } from '@/domain/device';
 import type { FakeDevice } from './fakeDevice';
+import { WILDCARD_IP } from './httpServer';
 import { parseJson } from './parseJson';
 
 const probeSchema = z.object({ type: z.literal('probe'), protocolVersion: z.literal(PROTOCOL_VERSION) });
@@ -33,7 +34,7 @@ export async function startDiscoveryResponder(
   };
 
   // A wildcard socket already receives for every address.
-  const deviceIps = host === '0.0.0.0' ? [] : devices.map(({ address }) => address.ip);
+  const deviceIps = host === WILDCARD_IP ? [] : devices.map(({ address }) => address.ip);
   let port = requestedPort;
   try {
     for (const ip of new Set([host, ...deviceIps])) {

@@ -4,6 +4,8 @@ import type { AddressInfo } from 'node:net';
 import cors from 'cors';
 import type { RequestHandler } from 'express';
 
+export const WILDCARD_IP = '0.0.0.0';
+
 const LOCAL_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 /** Accepts a page on this machine, and a client that is not a browser and so sends no Origin. */

@@ -4,7 +4,7 @@ import type { DeviceStatus } from '@/domain/deviceStatus';
 import type { MediaItem } from '@/domain/media';
 import type { ProgramContent } from '@/domain/program';
 
-const FAULT_SWITCHES = ['unplugged', 'slowReplies', 'uploadDrop', 'errorCode', 'storageFull'] as const;
+export const FAULT_SWITCHES = ['unplugged', 'slowReplies', 'uploadDrop', 'errorCode', 'storageFull'] as const;
 export type FaultSwitch = (typeof FAULT_SWITCHES)[number];
 
 export const controlCommandSchema = z.discriminatedUnion('type', [
@@ -26,6 +26,6 @@ export interface DeviceSnapshot {
   /** The stored program on the screen, if any, and the media that the screen needs. */
   program: ProgramContent | null;
   media: MediaItem[];
-  faults: Record<FaultSwitch, boolean>;
+  activeFaults: FaultSwitch[];
   devices: Pick<DeviceInfo, 'id' | 'name'>[];
 }

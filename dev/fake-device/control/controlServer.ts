@@ -5,6 +5,7 @@ import type { FakeDevice } from '../fakeDevice';
 import { allowLocalOrigins, closeServer, isAllowedOrigin, startServer } from '../httpServer';
 import { LOOPBACK_IP } from '../profiles';
 import { relayDatagrams } from './datagramRelay';
+import { createDevicePageRoutes } from './devicePageRoutes';
 
 export interface ControlServer {
   port: number;
@@ -12,11 +13,11 @@ export interface ControlServer {
 }
 
 export async function startControlServer(
-  _devices: FakeDevice[],
+  devices: FakeDevice[],
   discoveryPort: number,
   requestedPort: number,
 ): Promise<ControlServer> {
-  const app = express().use(allowLocalOrigins, express.json());
+  const app = express().use(allowLocalOrigins, express.json(), createDevicePageRoutes(devices));
   const server = createServer(app);
   const port = await startServer(server, LOOPBACK_IP, requestedPort);
 

@@ -17,6 +17,8 @@ export interface RawReply {
 export type Fault =
   { kind: 'delay'; wait: () => Promise<void> } | { kind: 'lostReply' } | { kind: 'substitute'; reply: RawReply };
 
+export type FaultKind = Fault['kind'] | 'uploadDrop';
+
 /** Each fault affects the next matching request only, except a delay and a hold, which last until cleared. */
 export interface FaultControls {
   /** Applies requests at once and replies `delayMs` later. */
@@ -34,7 +36,8 @@ export interface FaultControls {
   replyRaw: (reply: RawReply, filter?: RequestFilter) => void;
   /** Breaks the connection once, when an upload passes `fraction` (0–1) of its size. */
   dropUploadAt: (fraction: number) => void;
-  clearFaults: () => void;
+  /** Disarms the faults of one kind, or all of them. */
+  clearFaults: (kind?: FaultKind) => void;
 }
 
 export interface Faults {
@@ -42,7 +45,7 @@ export interface Faults {
   takeFault: (method: string, path: string) => Fault | undefined;
   /** Tells whether the armed upload drop fires at `fraction`, and disarms it if so. */
   takeUploadDrop: (fraction: number) => boolean;
-  listArmedKinds: () => (Fault['kind'] | 'uploadDrop')[];
+  listArmedKinds: () => FaultKind[];
 }
 
 function matchesRequest(filter: RequestFilter, method: string, path: string): boolean {
@@ -84,9 +87,9 @@ export function createFaults(): Faults {
     dropUploadAt: (fraction) => {
       uploadDropFraction = fraction;
     },
-    clearFaults: () => {
-      rules = [];
-      uploadDropFraction = null;
+    clearFaults: (kind) => {
+      rules = kind ? rules.filter(({ fault }) => fault.kind !== kind) : [];
+      if (!kind || kind === 'uploadDrop') uploadDropFraction = null;
     },
   };
 
