@@ -38,7 +38,7 @@ export const layerFonts: Record<LayerFont, LayerFontInfo> = {
     regularFamily: 'LobsterTwo_700Bold',
     italicFamily: 'LobsterTwo_700Bold_Italic',
     copyright:
-      'Copyright (c) 2011, Pablo Impallari (www.impallari.com|impallari@gmail.com), Copyright (c) 2011, Igino Marini. (www.ikern.com|mail@iginomarini.com), with Reserved Font Name Lobster Two.',
+      'Copyright (c) 2011, Pablo Impallari (www.impallari.com|impallari@gmail.com), Copyright (c) 2011, Igino Marini. (www.ikern.com|mail@iginomarini.com), with Reserved Font Names "Lobster" and "Lobster Two".',
     license: openFontLicense,
   },
   'space-mono': {

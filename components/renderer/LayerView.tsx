@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Layer } from '@/domain/layer';
+import { isMediaLayer, type Layer } from '@/domain/layer';
 import { ClockLayerView } from './clock/ClockLayerView';
 import { MediaLayerView } from './media/MediaLayerView';
 import { ScrollLayerView } from './scroll/ScrollLayerView';
@@ -31,11 +31,18 @@ function LayerContent({ layer, scale, onOverflowChange, ...playback }: LayerView
   }
 }
 
+/** An analog clock's background colour fills its dial instead of its frame. */
+function getFrameColor(layer: Layer): string | undefined {
+  if (isMediaLayer(layer) || (layer.type === 'clock' && layer.clockStyle === 'analog')) return undefined;
+  return layer.backgroundColor ?? undefined;
+}
+
 /** One layer's content, clipped to its `w` × `h`. The parent positions it. */
 export const LayerView = memo(function LayerView(props: LayerViewProps): ReactElement {
   const { layer, scale } = props;
+  const size = { width: layer.w * scale, height: layer.h * scale };
   return (
-    <View style={[styles.frame, { width: layer.w * scale, height: layer.h * scale }]} testID={`layer-${layer.type}`}>
+    <View style={[styles.frame, size, { backgroundColor: getFrameColor(layer) }]} testID={`layer-${layer.type}`}>
       <LayerContent {...props} />
     </View>
   );
