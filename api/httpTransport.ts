@@ -83,11 +83,13 @@ export function createHttpTransport({ http, address, getToken, signal }: Transpo
       });
       reply = response.data;
     } catch (cause) {
-      if (controller.signal.aborted) throw new RequestCancelledError(`${requestLabel} was cancelled`);
-      throw new DeviceUnreachableError(`${requestLabel} received no reply (timeoutMs ${timeoutMs})`, { cause });
+      if (!controller.signal.aborted) {
+        throw new DeviceUnreachableError(`${requestLabel} received no reply (timeoutMs ${timeoutMs})`, { cause });
+      }
     } finally {
       parentSignals.forEach((parent) => parent?.removeEventListener('abort', abort));
     }
+    if (controller.signal.aborted) throw new RequestCancelledError(`${requestLabel} was cancelled`);
     return parseReply(requestLabel, reply, request.schema);
   };
 }
