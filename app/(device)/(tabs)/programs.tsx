@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { DeviceHeader } from '@/components/ui/DeviceHeader';
+import { Screen } from '@/components/ui/Screen';
+
+export default function ProgramsRoute(): ReactNode {
+  return (
+    <Screen>
+      <DeviceHeader detail="" />
+    </Screen>
+  );
+}

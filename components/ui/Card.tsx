@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+export function Card({ className = '', ...props }: ViewProps): ReactNode {
+  return <View className={`overflow-hidden rounded-card border border-border bg-card ${className}`} {...props} />;
+}
+
+export function Divider(): ReactNode {
+  return <View className="h-px bg-border" />;
+}

@@ -1,0 +1,38 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+import { MOTION_DURATION_MS } from '@/constants/theme';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { SheetSurface, type SheetProps } from './SheetSurface';
+
+/** A bottom sheet over the whole window. Its content sees the contexts above the nearest `OverlayHost`. */
+export function Sheet({ isOpen, children, ...props }: SheetProps): ReactNode {
+  const [isMounted, setIsMounted] = useState(false);
+  const [openCount, setOpenCount] = useState(0);
+  // The last open content stays on screen while the sheet slides away.
+  const lastOpenContent = useRef(children);
+
+  useBackHandler(isOpen, props.onClose);
+
+  useEffect(() => {
+    if (isOpen) lastOpenContent.current = children;
+  });
+
+  useEffect(() => {
+    if (isOpen) {
+      setIsMounted(true);
+      setOpenCount((count) => count + 1);
+      return;
+    }
+    const timer = setTimeout(() => setIsMounted(false), MOTION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen]);
+
+  if (!isMounted) return null;
+  return (
+    <Portal>
+      <SheetSurface key={openCount} isOpen={isOpen} {...props}>
+        {isOpen ? children : lastOpenContent.current}
+      </SheetSurface>
+    </Portal>
+  );
+}

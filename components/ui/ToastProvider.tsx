@@ -1,0 +1,78 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { toast, Toaster } from 'sonner-native';
+import { ToastContext, type ShowToast, type ToastRequest } from '@/context/ToastContext';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const TOAST_DURATION_MS = 4000;
+const ACTION_TOAST_DURATION_MS = 8000;
+
+const TONE_ICONS = {
+  success: { icon: CircleCheck, tone: 'success' },
+  error: { icon: CircleAlert, tone: 'error' },
+  info: { icon: Info, tone: 'link' },
+} as const;
+
+function ToastCard({
+  tone,
+  title,
+  description,
+  action,
+  onDismiss,
+}: ToastRequest & { onDismiss: () => void }): ReactNode {
+  return (
+    <View className="items-center px-3">
+      <View
+        role="status"
+        className="min-h-14 w-full max-w-[520px] flex-row items-center gap-3 rounded-card border border-outline bg-surface py-2.5 pl-4 pr-2"
+      >
+        <Icon {...TONE_ICONS[tone]} size={22} />
+        <View className="flex-1">
+          <Text variant="strong">{title}</Text>
+          {description !== undefined && (
+            <Text variant="detail" tone="secondary" numberOfLines={5}>
+              {description}
+            </Text>
+          )}
+        </View>
+        {action && (
+          <Button
+            variant="link"
+            label={action.label}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const showToast: ShowToast = (request) => {
+  const { title, description = '', action, signal } = request;
+  if (signal?.aborted) return;
+
+  const dismissToast = (): void => void toast.dismiss(id);
+  toast.dismiss();
+  const id = toast.custom(<ToastCard {...request} onDismiss={dismissToast} />, {
+    duration: action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
+  });
+  signal?.addEventListener('abort', dismissToast);
+  AccessibilityInfo.announceForAccessibility(`${title} ${description}`);
+};
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      <Toaster position="top-center" theme="dark" visibleToasts={1} />
+    </ToastContext>
+  );
+}

@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+import type { Workspace } from '@/stores/workspace';
+import { useRequiredContext } from './useRequiredContext';
+
+export const WorkspaceContext = createContext<Workspace | null>(null);
+
+export function useWorkspace(): Workspace {
+  return useRequiredContext(WorkspaceContext, 'WorkspaceContext');
+}

@@ -1,0 +1,24 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { useFonts } from 'expo-font';
+import type { ReactNode } from 'react';
+import { fontAssets } from '@/constants/fontAssets';
+import { AppRoot } from '@/context/AppRoot';
+import { ServicesContext } from '@/context/ServicesContext';
+import { DevicePage } from '../device-page/DevicePage';
+import { createBrowserServices } from '../services/browser/createBrowserServices';
+import './browserShims';
+import '../../global.css';
+
+const services = createBrowserServices();
+const routeContext = require.context('../../app', true, /\.tsx$/);
+const deviceId = /^\/device\/([^/]+)/.exec(location.pathname)?.[1];
+
+function DevicePageRoot({ deviceId }: { deviceId: string }): ReactNode {
+  const [areFontsLoaded] = useFonts(fontAssets);
+  return <ServicesContext value={services}>{areFontsLoaded && <DevicePage deviceId={deviceId} />}</ServicesContext>;
+}
+
+registerRootComponent(() =>
+  deviceId ? <DevicePageRoot deviceId={deviceId} /> : <AppRoot services={services} routeContext={routeContext} />,
+);
