@@ -12,6 +12,7 @@ function createPhoneProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...sharedOptions,
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx', NATIVE_SERVICE_TESTS],
     setupFilesAfterEnv: ['<rootDir>/tests/phone.setup.js'],
