@@ -17,7 +17,7 @@ export interface SlotConflict {
   days: number[];
 }
 
-export interface SlotOverlap {
+interface SlotOverlap {
   day: number;
   first: ScheduleSlot;
   second: ScheduleSlot;

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-export interface RequestFilter {
+interface RequestFilter {
   method?: string;
   /** A prefix or a pattern of the path after `/api`, without the query. */
   path?: string | RegExp;
@@ -8,7 +8,7 @@ export interface RequestFilter {
   count?: number;
 }
 
-export interface RawReply {
+interface RawReply {
   status?: number;
   headers?: Record<string, string>;
   body?: string;
