@@ -1,0 +1,62 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Images from 'lucide-react-native/icons/images';
+import Upload from 'lucide-react-native/icons/upload';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useConnection } from '@/context/ConnectionContext';
+import type { MediaKindFilter } from '@/domain/mediaQuery';
+import { useAction } from '@/hooks/useAction';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+
+const SKELETON_ROW_COUNT = 4;
+
+interface MediaGridPlaceholderProps {
+  kind: MediaKindFilter;
+  columnCount: number;
+  onUpload: () => void;
+}
+
+/** What the grid shows without items: the load in progress, its failure, or an empty device. */
+export function MediaGridPlaceholder({ kind, columnCount, onUpload }: MediaGridPlaceholderProps): ReactNode {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const { items, loadError, reload } = useStore(useConnection().media);
+  const { run, isBusy } = useAction();
+
+  if (items) {
+    return (
+      <EmptyState icon={Images} title={t(`media.empty.${kind}`)} message={t('media.empty.message')}>
+        <Button icon={Upload} label={t('media.empty.action')} onPress={onUpload} />
+      </EmptyState>
+    );
+  }
+
+  if (loadError) {
+    const { title, description } = getErrorMessage(loadError);
+    return (
+      <EmptyState icon={CircleAlert} title={title} message={description}>
+        <Button variant="secondary" label={t('common.retry')} isBusy={isBusy} onPress={() => run(reload)} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} className="flex-row flex-wrap">
+      <Skeleton className="mx-1.5 mb-4 h-11 grow basis-3/4 rounded-field" />
+      <View className="w-full flex-row flex-wrap">
+        {Array.from({ length: SKELETON_ROW_COUNT * columnCount }, (_, index) => (
+          <View key={index} className="gap-2 px-1.5 pb-5" style={{ width: `${Math.floor(100 / columnCount)}%` }}>
+            <Skeleton className="aspect-[16/10] w-full rounded-field" />
+            <Skeleton className="h-3.5 w-3/4 rounded" />
+            <Skeleton className="h-3 w-1/2 rounded" />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
