@@ -1,0 +1,100 @@
+import type { Frame } from '../layer';
+import type { Canvas } from '../layerDefaults';
+import { clampNumber } from './frame';
+
+/** Free space around the fitted canvas, in points. It keeps the handles of a full-size layer in view. */
+export const VIEWPORT_PADDING = 16;
+
+const MIN_ZOOM_RANGE = 4;
+/** Every canvas zooms at least to this many points per LED pixel. */
+const MIN_ZOOMED_SCALE = 2;
+
+/** In points from the viewport's top left corner. */
+export interface ScreenPoint {
+  left: number;
+  top: number;
+}
+
+export interface ScreenRect extends ScreenPoint {
+  width: number;
+  height: number;
+}
+
+/** The area, in points, that shows a canvas. */
+export interface Viewport extends Canvas {
+  width: number;
+  height: number;
+}
+
+/** `zoom` 1 fits the canvas. The centre is in LED pixels, so a camera stays valid when the viewport is resized. */
+export interface Camera {
+  zoom: number;
+  centerX: number;
+  centerY: number;
+}
+
+/** The canvas origin on screen, and points per LED pixel. */
+export interface Projection extends ScreenPoint {
+  scale: number;
+}
+
+export const FIT_CAMERA: Camera = { zoom: 1, centerX: 0, centerY: 0 };
+
+export function getFitScale({ width, height, canvasW, canvasH }: Viewport): number {
+  'worklet';
+  return Math.min(
+    Math.max(1, width - 2 * VIEWPORT_PADDING) / canvasW,
+    Math.max(1, height - 2 * VIEWPORT_PADDING) / canvasH,
+  );
+}
+
+function clampZoom(zoom: number, viewport: Viewport): number {
+  'worklet';
+  return clampNumber(zoom, 1, Math.max(MIN_ZOOM_RANGE, MIN_ZOOMED_SCALE / getFitScale(viewport)));
+}
+
+/** Centres a canvas that is smaller than the viewport, and stops a larger one at its edges. */
+function getOrigin(center: number, scale: number, canvasLength: number, viewportLength: number): number {
+  'worklet';
+  const freeLength = viewportLength - canvasLength * scale;
+  if (freeLength >= 2 * VIEWPORT_PADDING) return freeLength / 2;
+  return clampNumber(viewportLength / 2 - center * scale, freeLength - VIEWPORT_PADDING, VIEWPORT_PADDING);
+}
+
+export function getProjection(camera: Camera, viewport: Viewport): Projection {
+  'worklet';
+  const scale = getFitScale(viewport) * clampZoom(camera.zoom, viewport);
+  return {
+    scale,
+    left: getOrigin(camera.centerX, scale, viewport.canvasW, viewport.width),
+    top: getOrigin(camera.centerY, scale, viewport.canvasH, viewport.height),
+  };
+}
+
+export function projectFrame({ x, y, w, h }: Frame, { scale, left, top }: Projection): ScreenRect {
+  'worklet';
+  return { left: left + x * scale, top: top + y * scale, width: w * scale, height: h * scale };
+}
+
+/** Zooms `camera` by `zoomFactor` and pans it, so that the canvas pixel that was at `from` is at `to`. */
+export function moveCamera(
+  camera: Camera,
+  viewport: Viewport,
+  { from, to, zoomFactor }: { from: ScreenPoint; to: ScreenPoint; zoomFactor: number },
+): Camera {
+  'worklet';
+  const start = getProjection(camera, viewport);
+  const zoom = clampZoom(camera.zoom * zoomFactor, viewport);
+  const scale = getFitScale(viewport) * zoom;
+  return {
+    zoom,
+    centerX: (from.left - start.left) / start.scale + (viewport.width / 2 - to.left) / scale,
+    centerY: (from.top - start.top) / start.scale + (viewport.height / 2 - to.top) / scale,
+  };
+}
+
+/** Returns a camera centred on `frame`, close enough for it to fill most of the viewport, and at least at 2×. */
+export function getCloseUpCamera({ x, y, w, h }: Frame, viewport: Viewport): Camera {
+  const fittingZoom = getFitScale({ ...viewport, canvasW: w, canvasH: h }) / getFitScale(viewport);
+  return { zoom: clampZoom(Math.max(2, fittingZoom * 0.8), viewport), centerX: x + w / 2, centerY: y + h / 2 };
+}
