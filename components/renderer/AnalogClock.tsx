@@ -32,7 +32,7 @@ export function AnalogClock({
 }: AnalogClockProps): ReactElement {
   const { clockFace, font, color, backgroundColor, secondHandColor, showSeconds } = appearance;
   const dial = useMemo(() => getDial(clockFace, diameterPx), [clockFace, diameterPx]);
-  const hands = { dial, size, color, secondHandColor: showSeconds ? secondHandColor : null };
+  const hands = { dial, size, color, backgroundColor, secondHandColor: showSeconds ? secondHandColor : null };
   return (
     <View style={{ width: size, height: size }} testID={`analog-clock-${clockFace}`} aria-hidden>
       <ClockDial dial={dial} size={size} font={font} color={color} backgroundColor={backgroundColor} />

@@ -5,7 +5,7 @@ import type { ClockHand } from './clockTime';
 export const DIAL_RADIUS = 50;
 
 /** Diameters in LED pixels below which a detail would blur into its neighbours. */
-const MIN_DIAMETER_PX = { minuteMarks: 112, twelveNumerals: 72, fourNumerals: 40 };
+const MIN_DIAMETER_PX = { minuteMarks: 112, handNecks: 112, twelveNumerals: 72, fourNumerals: 40 };
 
 /** Radial strokes with round caps. A dot is a stroke whose two radii are equal. */
 export interface MarkGroup {
@@ -16,10 +16,13 @@ export interface MarkGroup {
   opacity: number;
 }
 
-export interface HandShape {
+interface HandShape {
   length: number;
   tailLength: number;
   width: number;
+  /** The hand is `neckWidth` wide up to `neckLength` from the centre. */
+  neckLength: number;
+  neckWidth: number;
 }
 
 export interface Dial {
@@ -83,15 +86,16 @@ function listMarkGroups(face: ClockFace, diameterPx: number, numeralHours: numbe
 export function getDial(face: ClockFace, diameterPx: number): Dial {
   const pixel = (2 * DIAL_RADIUS) / diameterPx;
   const numerals = getNumerals(face, diameterPx);
+  const neck = { neckLength: diameterPx >= MIN_DIAMETER_PX.handNecks ? 9 : 0, neckWidth: Math.max(1.8, pixel) };
   return {
     rimWidth: Math.max(1.2, pixel),
     markGroups: listMarkGroups(face, diameterPx, numerals.hours),
     numerals,
     hands: {
-      hour: { length: 23, tailLength: 0, width: Math.max(4.6, 2.5 * pixel) },
-      minute: { length: 37, tailLength: 0, width: Math.max(3.2, 1.75 * pixel) },
-      second: { length: 41, tailLength: 9, width: Math.max(1.1, pixel) },
+      hour: { ...neck, length: 24, tailLength: 0, width: Math.max(4.6, 2.5 * pixel) },
+      minute: { ...neck, length: 39, tailLength: 0, width: Math.max(3.4, 1.75 * pixel) },
+      second: { neckLength: 0, neckWidth: 0, length: 44, tailLength: 9, width: Math.max(1.1, pixel) },
     },
-    hubRadius: Math.max(3.4, 1.5 * pixel),
+    hubRadius: Math.max(2.9, 1.5 * pixel),
   };
 }

@@ -14,8 +14,8 @@ export interface TrackExtent {
   length: number;
 }
 
-/** The distance in em from the middle of a line of text down to its baseline, within 0.04 for every layer font. */
-export const BASELINE_OFFSET_EM = 0.38;
+/** The distance in em from the middle of a capital letter down to the baseline, within 0.02 for every layer font. */
+export const BASELINE_OFFSET_EM = 0.36;
 /** Text longer than a closed path fades out and in over this length, on either side of the path's start. */
 const FADE_LENGTH_EM = 1;
 
@@ -26,7 +26,7 @@ const MOUNT_MARGIN_EM = 6;
 const PAGE_TRAVEL_EM = PAGE_LENGTH_EM + 2 * MOUNT_MARGIN_EM;
 
 /** Returns `value` modulo `period`, in [0, `period`). */
-export function wrapToPeriod(value: number, period: number): number {
+function wrapToPeriod(value: number, period: number): number {
   'worklet';
   return ((value % period) + period) % period;
 }
@@ -63,11 +63,11 @@ export function getItemPose(
 /** Returns the page of travel that contains `shift`. Text that one page covers whole stays on page 0. */
 export function getPageIndex({ period, windowLength }: ScrollTrack, shift: number): number {
   'worklet';
-  return period <= windowLength + PAGE_TRAVEL_EM ? 0 : Math.floor(shift / PAGE_LENGTH_EM);
+  return period <= windowLength + PAGE_TRAVEL_EM ? 0 : Math.round(shift / PAGE_LENGTH_EM);
 }
 
 /** Tells whether an item enters the window during the page `pageIndex`, or within the margin around that page. */
 export function isItemOnPage(track: ScrollTrack, { center, length }: TrackExtent, pageIndex: number): boolean {
-  const maxShift = (pageIndex + 1) * PAGE_LENGTH_EM + MOUNT_MARGIN_EM;
+  const maxShift = pageIndex * PAGE_LENGTH_EM + PAGE_TRAVEL_EM / 2;
   return wrapToPeriod(center + length / 2 + maxShift, track.period) < track.windowLength + length + PAGE_TRAVEL_EM;
 }

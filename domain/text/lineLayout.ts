@@ -14,8 +14,11 @@ import {
 /** The distance between lines, in em. It holds the accents and descenders of every layer font. */
 export const LINE_HEIGHT_EM = 1.25;
 
+/** Kept free at both ends of a line, in em, for the overhang of italic letters. */
+export const SIDE_MARGIN_EM = 0.15;
+
 /** A phone rasterizes a text view into one texture, and draws nothing when that is too wide. */
-export const MAX_RUN_WIDTH_EM = 24;
+const MAX_RUN_WIDTH_EM = 24;
 
 /** A span with its horizontal extent in em. */
 export interface TextRun extends Span {
@@ -39,11 +42,15 @@ export function positionSpans(spans: Span[], measure: MeasureSpan): TextLine {
   return { runs, width };
 }
 
+function trimTrailingSpaces(spans: Span[]): Span[] {
+  return spans.slice(0, spans.map(isSpace).lastIndexOf(false) + 1);
+}
+
 /** Positions `spans` and joins them into as few runs as the platform can draw in the same order and at the same widths. */
 export function layOutLine(spans: Span[], measure: MeasureSpan): TextLine {
   const runs: TextRun[] = [];
   let spaces = '';
-  for (const span of positionSpans(spans, measure).runs) {
+  for (const span of positionSpans(trimTrailingSpaces(spans), measure).runs) {
     if (isSpace(span)) {
       spaces += span.text;
       continue;
@@ -61,9 +68,7 @@ export function layOutLine(spans: Span[], measure: MeasureSpan): TextLine {
     }
     spaces = '';
   }
-  const start = runs[0]?.left ?? 0;
-  const alignedRuns = runs.map((run) => ({ ...run, left: run.left - start }));
-  return { runs: alignedRuns, width: Math.max(0, ...alignedRuns.map((run) => run.left + run.width)) };
+  return { runs, width: Math.max(0, ...runs.map((run) => run.left + run.width)) };
 }
 
 function measureSpans(spans: Span[], measure: MeasureSpan): number {

@@ -1,9 +1,6 @@
 import type { LayerOf } from '../layer';
-import { LINE_HEIGHT_EM, type TextRun, wrapText } from './lineLayout';
+import { LINE_HEIGHT_EM, SIDE_MARGIN_EM, type TextRun, wrapText } from './lineLayout';
 import type { MeasureSpan } from './spans';
-
-/** Kept free at both ends of a line, in em, for the overhang of italic letters. */
-export const SIDE_MARGIN_EM = 0.15;
 
 const LEADING_EM = 0.15;
 const ALIGNMENT_RATIOS = { left: 0, center: 0.5, right: 1 };

@@ -11,6 +11,7 @@ interface HandsProps {
   dial: Dial;
   size: number;
   color: string;
+  backgroundColor: string | null;
   /** `null` omits the second hand. */
   secondHandColor: string | null;
 }
@@ -19,13 +20,22 @@ function listHands({ secondHandColor }: HandsProps): ClockHand[] {
   return secondHandColor === null ? ['hour', 'minute'] : ['hour', 'minute', 'second'];
 }
 
+/** An outline in the dial's colour separates a hand from the numerals and the other hand beneath it. */
+const OUTLINE_WIDTH = 0.7;
+
 /** Draws one hand pointing at 12 o'clock. */
-function HandShape({ hand, dial, color, secondHandColor }: HandsProps & { hand: ClockHand }): ReactElement {
-  const { length, tailLength, width } = dial.hands[hand];
+function HandShape(props: HandsProps & { hand: ClockHand }): ReactElement {
+  const { hand, dial, color, backgroundColor, secondHandColor } = props;
+  const { length, tailLength, width, neckLength, neckWidth } = dial.hands[hand];
   const handColor = hand === 'second' ? (secondHandColor ?? color) : color;
+  const blade = { y1: tailLength - neckLength, y2: -length, strokeLinecap: 'round' } as const;
   return (
     <>
-      <Line y1={tailLength} y2={-length} stroke={handColor} strokeWidth={width} strokeLinecap="round" />
+      {backgroundColor !== null && hand !== 'second' && (
+        <Line {...blade} stroke={backgroundColor} strokeWidth={width + 2 * OUTLINE_WIDTH} />
+      )}
+      {neckLength > 0 && <Line y2={-neckLength} stroke={handColor} strokeWidth={neckWidth} />}
+      <Line {...blade} stroke={handColor} strokeWidth={width} />
       <Circle r={dial.hubRadius * (hand === 'second' ? 0.7 : 1)} fill={handColor} />
     </>
   );

@@ -2,7 +2,7 @@ import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { type FrameInfo, useAnimatedReaction, useFrameCallback, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { ScrollLayout } from '@/domain/scroll/scrollLayout';
-import { getPageIndex, isItemOnPage, wrapToPeriod } from '@/domain/scroll/scrollTrack';
+import { getPageIndex, isItemOnPage } from '@/domain/scroll/scrollTrack';
 import type { TextAppearance } from '../text/SpanText';
 import { MovingScrollItem } from './ScrollItemView';
 
@@ -25,7 +25,8 @@ export function MovingScrollText({ layout, appearance, isRunning }: MovingScroll
   const advanceShift = useCallback(
     ({ timeSincePreviousFrame }: FrameInfo) => {
       'worklet';
-      shift.set(wrapToPeriod(shift.get() + (velocity * (timeSincePreviousFrame ?? 0)) / 1000, period));
+      // The remainder keeps its sign, so typing at the end of the text does not move what is in view.
+      shift.set((shift.get() + (velocity * (timeSincePreviousFrame ?? 0)) / 1000) % period);
     },
     [shift, velocity, period],
   );

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
-import type { ScrollItem } from '@/domain/scroll/scrollLayout';
+import type { ScrollItem } from '@/domain/scroll/scrollItems';
 import { getItemPose, type ScrollTrack, type TrackExtent } from '@/domain/scroll/scrollTrack';
 import { SpanText, type TextAppearance } from '../text/SpanText';
 

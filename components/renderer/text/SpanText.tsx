@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { PixelRatio, StyleSheet, Text } from 'react-native';
+import { layerFonts } from '@/constants/layerFonts';
 import type { Span } from '@/domain/text/spans';
 import { getSpanFontStyle, getSpanText, needsSkew, toFontSize, type Typeface } from './spanStyle';
 
@@ -22,7 +23,7 @@ interface SpanTextProps {
   /** With its measured width in em. */
   span: Span & { width: number };
   appearance: TextAppearance;
-  /** In points, within the parent. */
+  /** The middle of the span's capital letters, in points within the parent. */
   centerX: number;
   centerY: number;
 }
@@ -34,13 +35,14 @@ export function SpanText({ span, appearance, centerX, centerY }: SpanTextProps):
   const width = (span.width * BOX_WIDTH_RATIO + BOX_EXTRA_WIDTH_EM) * fontSize;
   const height = BOX_HEIGHT_EM * fontSize;
   const scale = appearance.fontSize / fontSize;
+  const capitalOffset = span.isFallback ? 0 : layerFonts[appearance.font].capitalOffsetEm * appearance.fontSize;
   return (
     <Text
       allowFontScaling={false}
       style={[
         styles.text,
         getSpanFontStyle(span, appearance),
-        { left: centerX - width / 2, top: centerY - height / 2, width, height },
+        { left: centerX - width / 2, top: centerY - capitalOffset - height / 2, width, height },
         { fontSize, lineHeight: height, color: appearance.color },
         { transform: needsSkew(span, appearance) ? [{ scale }, { skewX: '-12deg' }] : [{ scale }] },
       ]}
