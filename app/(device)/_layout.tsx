@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { OverlayHost } from '@/components/ui/OverlayHost';
+import { UploadNotifier } from '@/components/uploads/UploadNotifier';
 import { useAppStores } from '@/context/AppStoresContext';
 import { ConnectionContext } from '@/context/ConnectionContext';
 import { WorkspaceContext } from '@/context/WorkspaceContext';
@@ -19,6 +20,7 @@ export default function DeviceLayout(): ReactNode {
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(tabs)" />
           </Stack>
+          <UploadNotifier />
         </OverlayHost>
       </WorkspaceContext>
     </ConnectionContext>

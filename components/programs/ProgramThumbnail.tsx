@@ -1,0 +1,33 @@
+import { memo, type ReactNode } from 'react';
+import { ProgramView, type DrawableProgram } from '@/components/renderer/ProgramView';
+import { useResolveMedia } from '@/hooks/useResolveMedia';
+import { View } from 'react-native';
+
+interface ProgramThumbnailProps {
+  program: DrawableProgram;
+  width: number;
+  maxHeight: number;
+}
+
+const BORDER_WIDTH = 1;
+
+/** A still picture of `program` at its own aspect ratio, centred in a `width` × `maxHeight` frame. */
+export const ProgramThumbnail = memo(function ProgramThumbnail({
+  program,
+  width,
+  maxHeight,
+}: ProgramThumbnailProps): ReactNode {
+  const resolveMedia = useResolveMedia();
+  const aspectRatio = program.canvasW / program.canvasH;
+  const pictureWidth = Math.min(width - 2 * BORDER_WIDTH, (maxHeight - 2 * BORDER_WIDTH) * aspectRatio);
+
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden rounded-lg border border-border bg-surface"
+      style={{ width, height: maxHeight }}
+    >
+      <ProgramView program={program} width={pictureWidth} motion="still" resolveMedia={resolveMedia} />
+    </View>
+  );
+});

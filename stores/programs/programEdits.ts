@@ -1,0 +1,77 @@
+import isEqual from 'fast-deep-equal';
+import { MAX_PROGRAM_COUNT } from '@/domain/limits';
+import { programContentSchema, type ProgramContent } from '@/domain/program';
+import { getUniqueName } from '@/domain/programs/programName';
+import { createRecord } from '@/domain/programs/programRecord';
+import { applyConflictChoice, applyEdit, type ConflictChoice } from '@/domain/programs/syncRules';
+import type { RecordTable } from './recordTable';
+
+export class ProgramLimitError extends Error {
+  override name = 'ProgramLimitError';
+}
+
+export type ProgramInput = Omit<ProgramContent, 'updatedAt'>;
+
+/** Changes to the phone's copies. Each resolves once it is stored, and none sends anything. */
+export interface ProgramEdits {
+  /**
+   * Creates or replaces a program and sets its `updatedAt`. `basePullCount` is the program's `pullCount` when the
+   * edit began: with it, a version from another phone that arrived meanwhile becomes a conflict.
+   */
+  saveProgram: (program: ProgramInput, basePullCount?: number) => Promise<void>;
+  renameProgram: (programId: string, name: string) => Promise<void>;
+  /** Applies `transform` to the latest content, and leaves `updatedAt` to it. */
+  transformProgram: (programId: string, transform: (content: ProgramContent) => ProgramContent) => Promise<void>;
+  /** Resolves to the id of the new program that holds the phone's version after `both`, and otherwise to `null`. */
+  resolveConflict: (programId: string, choice: ConflictChoice) => Promise<string | null>;
+}
+
+/** Parsing drops the fields that are not content, and trims the name as the device does. */
+function toContent(program: ProgramInput, previous?: ProgramContent): ProgramContent {
+  const content = programContentSchema.parse({ ...program, updatedAt: new Date().toISOString() });
+  return previous && isEqual({ ...content, updatedAt: previous.updatedAt }, previous) ? previous : content;
+}
+
+export function createProgramEdits(table: RecordTable, createId: () => string): ProgramEdits {
+  const transformProgram: ProgramEdits['transformProgram'] = (programId, transform) =>
+    table.update(programId, (record) => applyEdit(record, programContentSchema.parse(transform(record.content))));
+
+  /** Reuses the copy of an earlier attempt that failed after its first write. */
+  async function storeConflictCopy(content: ProgramContent): Promise<string> {
+    const programs = [...table.records.values()].map((record) => record.content);
+    const existingCopy = programs.find(
+      ({ id, name, ...fields }) => id !== content.id && isEqual({ ...content, ...fields }, content),
+    );
+    const copy = existingCopy ?? { ...content, id: createId(), name: getUniqueName(content.name, programs) };
+    await table.upsert(copy.id, (record) => record ?? createRecord(copy));
+    return copy.id;
+  }
+
+  return {
+    saveProgram: (program, basePullCount) =>
+      table.upsert(program.id, (record) => {
+        if (record) return applyEdit(record, toContent(program, record.content), basePullCount);
+        if (table.records.size >= MAX_PROGRAM_COUNT) {
+          throw new ProgramLimitError(`program count ${table.records.size} is at the limit ${MAX_PROGRAM_COUNT}`);
+        }
+        return createRecord(toContent(program));
+      }),
+
+    renameProgram: (programId, name) =>
+      transformProgram(programId, (content) => toContent({ ...content, name }, content)),
+
+    transformProgram,
+
+    resolveConflict: async (programId, choice) => {
+      await table.load();
+      const record = table.records.get(programId);
+      if (!record?.hasConflict) return null;
+      const copyId = choice === 'both' ? await storeConflictCopy(record.content) : null;
+      // The choice does not cover an edit that was saved after it.
+      await table.update(programId, (latest) =>
+        latest.content === record.content ? applyConflictChoice(latest, choice) : latest,
+      );
+      return copyId;
+    },
+  };
+}
