@@ -32,7 +32,7 @@ function LayerContent({ layer, scale, onOverflowChange, ...playback }: LayerView
 }
 
 /** An analog clock's background colour fills its dial instead of its frame. */
-function getFrameColor(layer: Layer): string | undefined {
+export function getFrameColor(layer: Layer): string | undefined {
   if (isMediaLayer(layer) || (layer.type === 'clock' && layer.clockStyle === 'analog')) return undefined;
   return layer.backgroundColor ?? undefined;
 }

@@ -1,31 +1,21 @@
-const LETTER_PATTERN = /\p{L}/u;
-const DIGIT_PATTERN = /\p{Nd}/u;
-const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+import createBidi from 'bidi-js';
+
+const bidi = createBidi();
+
+/** bidi-js classifies UTF-16 code units and takes a surrogate for a Latin letter, but an emoji has no direction. */
+function replaceEmoji(text: string): string {
+  return text.replace(/\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}/gu, '*');
+}
 
 /** Tells whether `text` reads from right to left, which its first letter decides. */
 export function isRightToLeft(text: string): boolean {
-  return RIGHT_TO_LEFT_PATTERN.test(LETTER_PATTERN.exec(text)?.[0] ?? '');
+  return bidi.getEmbeddingLevels(replaceEmoji(text).trim()).paragraphs[0]?.level === 1;
 }
 
-/** Left-to-right letter, right-to-left letter, digit, number separator, number sign or other. */
-function classifyGrapheme(grapheme: string): string {
-  if (LETTER_PATTERN.test(grapheme)) return RIGHT_TO_LEFT_PATTERN.test(grapheme) ? 'R' : 'L';
-  if (DIGIT_PATTERN.test(grapheme)) return 'D';
-  if (/[.,:/+-]/.test(grapheme)) return 'S';
-  return /[%°#\p{Sc}]/u.test(grapheme) ? 'T' : 'N';
-}
-
-/** Returns the embedding level of each grapheme of one paragraph. An odd level is right-to-left. */
-export function getBidiLevels(graphemes: string[]): number[] {
-  const base = isRightToLeft(graphemes.join('')) ? 'R' : 'L';
-  const classes = `${base}${graphemes.map(classifyGrapheme).join('')}${base}`
-    .replace(/T*D(?:S?D)*T*/g, (number) => 'D'.repeat(number.length))
-    .replace(/L[^LR]+/g, (run) => run.replace(/D/g, 'L'))
-    .replace(/[NST]+/g, (run: string, index: number, all: string) => {
-      const [before, after] = [all[index - 1], all[index + run.length]].map((side) => (side === 'L' ? 'L' : 'R'));
-      return (before === after && before ? before : base).repeat(run.length);
-    });
-  return [...classes.slice(1, -1)].map((type) => (type === 'R' ? 1 : type === 'L' && base === 'L' ? 0 : 2));
+/** Returns the Unicode embedding level of each grapheme of one paragraph. An odd level is right-to-left. */
+export function getBidiLevels(graphemes: string[]): Uint8Array {
+  const baseCharacters = graphemes.map((grapheme) => replaceEmoji(grapheme).charAt(0));
+  return bidi.getEmbeddingLevels(baseCharacters.join('')).levels;
 }
 
 /** Reorders one line from reading order to left-to-right order (rule L2 of the Unicode bidirectional algorithm). */
