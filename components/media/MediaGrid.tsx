@@ -23,12 +23,14 @@ interface MediaGridProps {
   kind?: MediaItem['kind'];
   /** The number of columns on a tablet. */
   maxColumnCount: number;
+  /** Scrolls with the grid, above the search field. */
+  header?: ReactNode;
   renderTile: (item: MediaItem) => ReactElement;
   onUpload: () => void;
 }
 
 /** The connected device's media, with search, filter, sort and pull to refresh. */
-export function MediaGrid({ kind, maxColumnCount, renderTile, onUpload }: MediaGridProps): ReactNode {
+export function MediaGrid({ kind, maxColumnCount, header, renderTile, onUpload }: MediaGridProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
   const { media, status } = useConnection();
@@ -71,7 +73,10 @@ export function MediaGrid({ kind, maxColumnCount, renderTile, onUpload }: MediaG
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <MediaQueryBar query={query} onChange={setQuery} hasKindFilter={!kind} matchCount={matches.length} />
+        <>
+          {header}
+          <MediaQueryBar query={query} onChange={setQuery} hasKindFilter={!kind} matchCount={matches.length} />
+        </>
       }
       ListEmptyComponent={
         <EmptyState icon={SearchX} title={t('media.noMatch.title')} message={t('media.noMatch.message')}>

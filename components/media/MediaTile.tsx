@@ -21,6 +21,7 @@ interface MediaTileProps {
   /** Adds a play button. */
   onPlay?: () => void;
   isPlayBusy?: boolean;
+  isDeleting?: boolean;
 }
 
 export function MediaTile(props: MediaTileProps): ReactNode {
@@ -41,7 +42,7 @@ export function MediaTile(props: MediaTileProps): ReactNode {
   const idleBorderClass = isOnScreen && !isCheckbox ? 'border border-accent' : 'border border-foreground/10';
 
   return (
-    <View className="mx-1.5 mb-4">
+    <View className={`mx-1.5 mb-4 ${props.isDeleting ? 'pointer-events-none opacity-40' : 'opacity-100'}`}>
       <Pressable
         role={isCheckbox ? 'checkbox' : 'button'}
         aria-label={labelParts.filter(Boolean).join(t('common.listSeparator'))}

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { DeviceHeader } from '@/components/ui/DeviceHeader';
+import { MediaLibrary } from '@/components/media/MediaLibrary';
 import { Screen } from '@/components/ui/Screen';
 
 export default function MediaRoute(): ReactNode {
   return (
     <Screen>
-      <DeviceHeader detail="" />
+      <MediaLibrary />
     </Screen>
   );
 }

@@ -1,0 +1,40 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Upload from 'lucide-react-native/icons/upload';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '@/components/ui/Button';
+import { DeviceHeader } from '@/components/ui/DeviceHeader';
+import { IconButton } from '@/components/ui/IconButton';
+import { useConnection } from '@/context/ConnectionContext';
+import { useFormat } from '@/context/FormatContext';
+import { useStatus } from '@/hooks/useStatus';
+
+/** Below this width, at the default text size, a labelled Upload button would hide the free storage. */
+const MIN_LABELLED_BUTTON_WINDOW_WIDTH = 375;
+
+interface MediaHeaderProps {
+  onSelect: () => void;
+  onUpload: () => void;
+}
+
+export function MediaHeader({ onSelect, onUpload }: MediaHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatBytes } = useFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const freeBytes = useStatus((status) => status.storage.freeBytes);
+  const hasItems = useStore(useConnection().media, (state) => state.itemsById.size > 0);
+  const uploadProps = { icon: Upload, label: t('media.upload'), onPress: onUpload };
+
+  return (
+    <DeviceHeader title={t('media.title')} detail={t('media.freeStorage', { size: formatBytes(freeBytes) })}>
+      {hasItems && <IconButton icon={ListChecks} variant="raised" label={t('media.select')} onPress={onSelect} />}
+      {width / fontScale < MIN_LABELLED_BUTTON_WINDOW_WIDTH ? (
+        <IconButton variant="primary" {...uploadProps} />
+      ) : (
+        <Button shape="pill" {...uploadProps} />
+      )}
+    </DeviceHeader>
+  );
+}
