@@ -1,23 +1,26 @@
 /**
  * Wraps `send` so that one call is in flight at a time, and the last value given meanwhile is sent next.
- * Only the call that started the sequence settles with its outcome. A failure drops the queued value.
+ * Every call settles when its sequence ends. A failure rejects them all and drops the queued value.
  */
 export function createLatestValueSender<Value>(send: (value: Value) => Promise<void>): (value: Value) => Promise<void> {
   let queued: { value: Value } | null = null;
-  let isSending = false;
+  let sequence: Promise<void> | null = null;
 
-  return async (value) => {
-    queued = { value };
-    if (isSending) return;
-    isSending = true;
+  async function drainQueue(): Promise<void> {
     try {
       while (queued) {
-        const next = queued;
+        const { value } = queued;
         queued = null;
-        await send(next.value);
+        await send(value);
       }
     } finally {
-      isSending = false;
+      sequence = null;
     }
+  }
+
+  return (value) => {
+    queued = { value };
+    sequence ??= drainQueue();
+    return sequence;
   };
 }

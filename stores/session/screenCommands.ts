@@ -1,5 +1,10 @@
 import type { DeviceStatus } from '@/domain/deviceStatus';
+import type { Resolution } from '@/domain/resolution';
+import { isWithinOnHours, type PowerTimer } from '@/domain/power';
+import { toWeekTime } from '@/domain/deviceClock';
+import { toTimeOfDay } from '@/domain/timeOfDay';
 import { RESTORED_BRIGHTNESS } from '@/domain/screenLight';
+import type { Connection } from './connection';
 import type { StatusStore } from './statusStore';
 
 export type Level = 'volume' | 'brightness';
@@ -37,4 +42,23 @@ export async function turnScreenOn(store: StatusStore): Promise<void> {
   const { power, playback } = store.getState().status;
   if (!power.on) await setScreenPower(store, true);
   if (playback.brightness === 0) await setLevel(store, 'brightness', RESTORED_BRIGHTNESS);
+}
+
+/** Saves the timer. A device applies `on` at once, so a timed setting carries the state that its timer gives now. */
+export async function setPowerTimer(store: StatusStore, timer: PowerTimer): Promise<void> {
+  const { status, getWallClockMs, sendCommand } = store.getState();
+  const time = toTimeOfDay(toWeekTime(getWallClockMs()).minuteOfDay);
+  const on = timer.mode === 'timed' ? isWithinOnHours(timer, time) : status.power.on;
+  await sendCommand((client) => client.setPower({ ...timer, on }));
+}
+
+/** Resolves to `true` when the device restarts to apply `resolution`. */
+export async function applyResolution({ status, expectRestart }: Connection, resolution: Resolution): Promise<boolean> {
+  const { restartDurationSec } = await status.getState().sendCommand(async (client) => {
+    const reply = await client.setResolution(resolution);
+    // Before the status is published: its subscribers send requests that would otherwise count as failures.
+    if (reply.restartDurationSec > 0) expectRestart(reply.restartDurationSec);
+    return reply;
+  });
+  return restartDurationSec > 0;
 }

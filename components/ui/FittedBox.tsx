@@ -1,0 +1,24 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+interface FittedBoxProps {
+  aspectRatio: number;
+  maxHeight: number;
+  /** Receives the largest width at which the aspect ratio fits. */
+  children: (width: number) => ReactNode;
+}
+
+/** Centres content of a fixed aspect ratio in the available width. */
+export function FittedBox({ aspectRatio, maxHeight, children }: FittedBoxProps): ReactNode {
+  const [width, setWidth] = useState(0);
+
+  return (
+    <View
+      className="w-full self-center"
+      style={{ aspectRatio, maxWidth: maxHeight * aspectRatio }}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      {width > 0 && <View className="absolute">{children(width)}</View>}
+    </View>
+  );
+}
