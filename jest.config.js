@@ -32,7 +32,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/services/native/'],
-      setupFiles: ['<rootDir>/tests/property.setup.js'],
+      setupFiles: ['<rootDir>/tests/common.setup.js'],
       transform: { '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
     },
     createPhoneProject('ios'),

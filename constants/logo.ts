@@ -1,6 +1,6 @@
 import tokens from './tokens.json';
 
-export const LOGO_GROUND_COLOR = '#0b1630';
+export const LOGO_GROUND_COLOR = tokens.logoGroundColor;
 const UNLIT_COLOR = '#1e2d4d';
 const GRID_SIZE = 5;
 /** Lit dots per row: a play triangle. */

@@ -1,4 +1,4 @@
-require('./property.setup');
+require('./common.setup');
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
