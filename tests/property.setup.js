@@ -1,1 +1,0 @@
-require('fast-check').configureGlobal({ seed: 8940 });
