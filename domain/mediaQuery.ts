@@ -16,7 +16,7 @@ export interface MediaQuery {
 export const DEFAULT_MEDIA_QUERY: MediaQuery = { searchText: '', kind: 'all', sortOrder: 'newest' };
 
 /** Filters and sorts `items`, which are newest first, as a device lists them. `language` collates names. */
-export function queryMedia(items: MediaItem[], query: MediaQuery, language: string): MediaItem[] {
+export function queryMedia(items: readonly MediaItem[], query: MediaQuery, language: string): MediaItem[] {
   const matchesSearch = createSearchMatcher(query.searchText);
   const matches = items.filter(
     ({ kind, name }) => (query.kind === 'all' || kind === query.kind) && matchesSearch(name),

@@ -1,5 +1,4 @@
 import type { PlaybackSource } from './deviceStatus';
-import type { Draft } from './editor/draft';
 import type { MediaItem } from './media';
 import { listProgramMediaIds, type ProgramContent } from './program';
 import type { StoredProgram } from './programs/programRecord';
@@ -17,28 +16,20 @@ export interface DeletionPlan {
 export function planMediaDeletion(
   items: MediaItem[],
   programs: Pick<StoredProgram, 'id' | 'name' | 'layers' | 'deviceContent'>[],
-  draftsById: ReadonlyMap<string, Pick<Draft, 'name'> & { design: ProgramLayers }>,
+  draftsById: ReadonlyMap<string, { design: ProgramLayers }>,
 ): DeletionPlan {
   const candidateIds = new Set(items.map(({ id }) => id));
-  const usedIds = new Set<string>();
-  const namesByProgramId = new Map<string, string>();
-
-  function recordUsage(programId: string, name: string, version: ProgramLayers | null): void {
-    const matchedIds = version ? listProgramMediaIds(version).filter((id) => candidateIds.has(id)) : [];
-    matchedIds.forEach((id) => usedIds.add(id));
-    if (matchedIds.length > 0) namesByProgramId.set(programId, name);
-  }
-
-  draftsById.forEach(({ name, design }, programId) => recordUsage(programId, name, design));
-  for (const program of programs) {
-    recordUsage(program.id, program.name, program);
-    recordUsage(program.id, program.name, program.deviceContent);
-  }
+  const usages = programs.flatMap((program) => {
+    const versions = [program, program.deviceContent, draftsById.get(program.id)?.design];
+    const mediaIds = versions.flatMap((version) => (version ? listProgramMediaIds(version) : []));
+    return mediaIds.some((id) => candidateIds.has(id)) ? [{ name: program.name, mediaIds }] : [];
+  });
+  const usedIds = new Set(usages.flatMap(({ mediaIds }) => mediaIds));
 
   return {
     deletableItems: items.filter(({ id }) => !usedIds.has(id)),
     usedItems: items.filter(({ id }) => usedIds.has(id)),
-    programNames: [...namesByProgramId.values()],
+    programNames: usages.map(({ name }) => name),
   };
 }
 

@@ -23,14 +23,12 @@ interface MediaGridProps {
   kind?: MediaItem['kind'];
   /** The number of columns on a tablet. */
   maxColumnCount: number;
-  /** Scrolls with the grid, above the search field. */
-  header?: ReactNode;
   renderTile: (item: MediaItem) => ReactElement;
   onUpload: () => void;
 }
 
 /** The connected device's media, with search, filter, sort and pull to refresh. */
-export function MediaGrid({ kind, maxColumnCount, header, renderTile, onUpload }: MediaGridProps): ReactNode {
+export function MediaGrid({ kind, maxColumnCount, renderTile, onUpload }: MediaGridProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
   const { media, status } = useConnection();
@@ -73,10 +71,7 @@ export function MediaGrid({ kind, maxColumnCount, header, renderTile, onUpload }
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <>
-          {header}
-          <MediaQueryBar query={query} onChange={setQuery} hasKindFilter={!kind} matchCount={matches.length} />
-        </>
+        <MediaQueryBar query={query} onChange={setQuery} hasKindFilter={!kind} matchCount={matches.length} />
       }
       ListEmptyComponent={
         <EmptyState icon={SearchX} title={t('media.noMatch.title')} message={t('media.noMatch.message')}>

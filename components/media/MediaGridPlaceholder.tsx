@@ -31,7 +31,7 @@ export function MediaGridPlaceholder({ kind, columnCount, onUpload }: MediaGridP
   if (items) {
     return (
       <EmptyState icon={Images} title={t(`media.empty.${kind}`)} message={t('media.empty.message')}>
-        <Button icon={Upload} label={t('media.empty.action')} onPress={onUpload} />
+        <Button variant="secondary" icon={Upload} label={t('media.empty.action')} onPress={onUpload} />
       </EmptyState>
     );
   }
@@ -39,16 +39,17 @@ export function MediaGridPlaceholder({ kind, columnCount, onUpload }: MediaGridP
   if (loadError) {
     const { title, description } = getErrorMessage(loadError);
     return (
-      <EmptyState icon={CircleAlert} title={title} message={description}>
+      <EmptyState icon={CircleAlert} title={t('media.loadFailed')} message={`${title}\n${description}`}>
         <Button variant="secondary" label={t('common.retry')} isBusy={isBusy} onPress={() => run(reload)} />
       </EmptyState>
     );
   }
 
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="flex-row flex-wrap">
-      <Skeleton className="mx-1.5 mb-4 h-11 grow basis-3/4 rounded-field" />
-      <View className="w-full flex-row flex-wrap">
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
+      <Skeleton className="mx-1.5 mb-2 h-[46px] rounded-field" />
+      <Skeleton className="mx-1.5 mb-3 h-9 w-56 rounded-full" />
+      <View className="flex-row flex-wrap">
         {Array.from({ length: SKELETON_ROW_COUNT * columnCount }, (_, index) => (
           <View key={index} className="gap-2 px-1.5 pb-5" style={{ width: `${Math.floor(100 / columnCount)}%` }}>
             <Skeleton className="aspect-[16/10] w-full rounded-field" />

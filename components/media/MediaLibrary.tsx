@@ -11,7 +11,7 @@ import { MediaHeader } from './MediaHeader';
 import { MediaMenuSheet } from './MediaMenuSheet';
 import { MediaTile } from './MediaTile';
 import { PlaySheet } from './play/PlaySheet';
-import { PlayingListButton } from './PlayingListButton';
+import { PlayingListBar } from './PlayingListBar';
 import { SelectionHeader } from './SelectionHeader';
 
 const MAX_COLUMN_COUNT = 4;
@@ -66,12 +66,8 @@ export function MediaLibrary(): ReactNode {
         <MediaHeader onSelect={() => startSelection([])} onUpload={uploadMedia} />
       )}
       <UploadQueuePanel onPlay={openPlaySheet} className="mx-4 mt-3" />
-      <MediaGrid
-        maxColumnCount={MAX_COLUMN_COUNT}
-        header={<PlayingListButton onEdit={openPlaySheet} />}
-        renderTile={renderTile}
-        onUpload={uploadMedia}
-      />
+      <MediaGrid maxColumnCount={MAX_COLUMN_COUNT} renderTile={renderTile} onUpload={uploadMedia} />
+      <PlayingListBar onEdit={openPlaySheet} />
       <MediaMenuSheet
         item={menuItem}
         onClose={() => setMenuItem(null)}

@@ -55,7 +55,7 @@ export function MediaTile(props: MediaTileProps): ReactNode {
       >
         <MediaPicture item={item} className="w-full rounded-field">
           <View
-            className={`absolute inset-0 justify-between rounded-field ${isSelected ? 'border-[3px] border-accent bg-accent/15 p-1' : `p-1.5 ${idleBorderClass}`}`}
+            className={`absolute inset-0 justify-between rounded-field ${isSelected ? 'border-[3px] border-accent p-1' : `p-1.5 ${idleBorderClass}`}`}
           >
             <View className={isCheckbox ? 'pr-8' : ''}>
               {isOnScreen && <Badge ground="primary" icon={AudioLines} label={t('media.onScreen')} />}

@@ -47,6 +47,7 @@ test('play sheet', async ({ page, network, connectToDevice, openTab, capture, t 
 
   await page.getByRole('button', { name: t('media.play.add') }).click();
   const picker = page.getByRole('dialog', { name: t('media.picker.title.all') });
+  await expect(picker).toBeInViewport({ ratio: 1 });
   for (const name of ['Sale.png', 'Coffee.jpg']) await getMediaTile(picker, name).click();
   await capture('media-picker');
   await picker.getByRole('button', { name: t('media.picker.confirm', { count: 3 }) }).click();

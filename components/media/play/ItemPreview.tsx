@@ -10,7 +10,7 @@ import type { ScaleMode } from '@/domain/playRequest';
 import { useResolveMedia } from '@/hooks/useResolveMedia';
 import { OutputFrame } from './OutputFrame';
 
-const MAX_WINDOW_HEIGHT_FRACTION = 0.25;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.22;
 
 /** One item as the screen will show it. A video plays, muted. */
 export function ItemPreview({ item, scale }: { item: MediaItem; scale: ScaleMode }): ReactNode {
@@ -27,7 +27,7 @@ export function ItemPreview({ item, scale }: { item: MediaItem; scale: ScaleMode
   ];
 
   return (
-    <View className="gap-2">
+    <View className="min-h-24 justify-center gap-2 rounded-card bg-surface p-2">
       <View accessible role="img" aria-label={t('media.play.preview', { name: item.name })}>
         <OutputFrame testID="play-preview" maxHeight={maxHeight}>
           {/* The thumbnail shows until the video's first frame arrives. */}
