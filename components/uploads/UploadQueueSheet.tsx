@@ -48,6 +48,11 @@ function UploadList({ onClose, onPlay }: UploadListProps): ReactNode {
     if (choice) removeUploads(isActive);
   }
 
+  function closeAndPlay(mediaId: string): void {
+    onClose();
+    onPlay?.(mediaId);
+  }
+
   const footer =
     summary.activeCount > 0 ? (
       <Button variant="secondary" label={t('uploads.cancelAll')} onPress={confirmCancelAll} />
@@ -61,7 +66,7 @@ function UploadList({ onClose, onPlay }: UploadListProps): ReactNode {
         {uploadIds.map((uploadId) => (
           <Fragment key={uploadId}>
             <Divider />
-            <UploadRow uploadId={uploadId} variant="list" onPlay={onPlay} />
+            <UploadRow uploadId={uploadId} variant="list" onPlay={onPlay && closeAndPlay} />
           </Fragment>
         ))}
       </View>
