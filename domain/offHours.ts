@@ -1,11 +1,21 @@
-import { isWithinOnHours, type PowerSetting } from './power';
+import type { PowerSetting } from './power';
 import type { ScheduleSlot } from './slot';
+import { END_OF_DAY } from './timeOfDay';
+
+type TimeRange = Pick<ScheduleSlot, 'start' | 'end'>;
+
+/** Lists the parts of each day in which timed power has the screen off. */
+export function listOffRanges({ mode, onTime, offTime }: PowerSetting): TimeRange[] {
+  if (mode !== 'timed' || onTime === null || offTime === null) return [];
+  if (offTime < onTime) return [{ start: offTime, end: onTime }];
+  return [
+    { start: '00:00', end: onTime },
+    { start: offTime, end: END_OF_DAY },
+  ];
+}
 
 /** Lists the slots during which timed power has the screen off for at least one minute. */
 export function findSlotsInOffHours(slots: readonly ScheduleSlot[], power: PowerSetting): ScheduleSlot[] {
-  const { mode, onTime, offTime } = power;
-  if (mode !== 'timed' || onTime === null || offTime === null) return [];
-  return slots.filter(
-    ({ start, end }) => !isWithinOnHours({ onTime, offTime }, start) || (start < offTime && offTime < end),
-  );
+  const offRanges = listOffRanges(power);
+  return slots.filter((slot) => offRanges.some(({ start, end }) => slot.start < end && start < slot.end));
 }

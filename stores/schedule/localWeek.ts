@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { EMPTY_WEEK_RECORD, type DeviceWeek, type WeekRecord } from '@/domain/schedule/weekSync';
 import type { WeekStorage } from '@/storage/weekStorage';
-import { createTaskQueue } from './taskQueue';
+import { createKeyedQueue } from '../programs/taskQueues';
 
 export interface LocalWeekState {
   record: WeekRecord;
@@ -27,7 +27,7 @@ export function createLocalWeek(storage: WeekStorage): LocalWeek {
     deviceWeek: null,
     isRecordUnreadable: false,
   }));
-  const enqueueTask = createTaskQueue();
+  const runExclusive = createKeyedQueue();
   let isRecordLoaded = false;
 
   async function loadRecord(): Promise<WeekRecord> {
@@ -39,12 +39,12 @@ export function createLocalWeek(storage: WeekStorage): LocalWeek {
     return state.getState().record;
   }
 
-  void enqueueTask(loadRecord);
+  void runExclusive('record', loadRecord);
 
   return {
     state,
     commitRecord: (update) =>
-      enqueueTask(async () => {
+      runExclusive('record', async () => {
         const before = await loadRecord();
         const after = update(before);
         await storage.write(after);
@@ -52,7 +52,7 @@ export function createLocalWeek(storage: WeekStorage): LocalWeek {
         return { before, after };
       }),
     mirrorRecord: (update, deviceWeek) =>
-      enqueueTask(async () => {
+      runExclusive('record', async () => {
         const record = update(await loadRecord());
         await storage.write(record).catch(() => undefined);
         state.setState(deviceWeek ? { record, deviceWeek } : { record });

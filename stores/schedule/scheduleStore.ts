@@ -13,6 +13,7 @@ import {
   type WeekChange,
 } from '@/domain/schedule/weekEdits';
 import { hasWeekConflict } from '@/domain/schedule/weekSync';
+import type { Program } from '@/domain/program';
 import type { ScheduleSlot } from '@/domain/slot';
 import type { Services } from '@/services/services';
 import { createWeekStorage } from '@/storage/weekStorage';
@@ -77,7 +78,7 @@ function summarizeWeek({ record, deviceWeek, isRecordUnreadable }: LocalWeekStat
 }
 
 export function createScheduleStore({ services, deviceId, programs }: ScheduleStoreOptions): ScheduleStore {
-  const findProgram = (programId: string) => programs.getState().programs.find(({ id }) => id === programId);
+  const findProgram = (programId: string): Program | undefined => programs.getState().programsById.get(programId);
   const localWeek = createLocalWeek(createWeekStorage(services.storage, deviceId ?? ''));
   const transfer = createWeekTransfer(localWeek, (programId) => findProgram(programId)?.syncState === 'dirty');
   let attachedConnection: Connection | null = null;
@@ -88,6 +89,7 @@ export function createScheduleStore({ services, deviceId, programs }: ScheduleSt
   }
 
   async function editWeek(edit: (slots: ScheduleSlot[]) => ScheduleSlot[]): Promise<WeekChange> {
+    await programs.getState().load();
     const { before, after } = await localWeek.commitRecord((record) => {
       const slots = edit(record.slots);
       assertValidWeek(slots);
@@ -138,5 +140,8 @@ export function createScheduleStore({ services, deviceId, programs }: ScheduleSt
   }));
 
   localWeek.state.subscribe((state) => store.setState(summarizeWeek(state)));
+  programs.getState().subscribeToDeletions((programId) => {
+    void localWeek.mirrorRecord((record) => ({ ...record, slots: removeProgramSlots(record.slots, [programId]) }));
+  });
   return store;
 }

@@ -6,7 +6,7 @@ import type { ScheduleSlot } from '@/domain/slot';
 import type { Connection } from '../session/connection';
 import type { LocalWeek } from './localWeek';
 import { readDeviceWeek } from './readDeviceWeek';
-import { createTaskQueue } from './taskQueue';
+import { createKeyedQueue } from '../programs/taskQueues';
 
 const MAX_SEND_ATTEMPT_COUNT = 3;
 
@@ -23,8 +23,8 @@ interface WeekTransfer {
 }
 
 /** Moves the week between phone and device. Transfers never overlap, so an old read cannot land after a send. */
-export function createWeekTransfer(localWeek: LocalWeek, hasUnsentEdits: (programId: string) => boolean): WeekTransfer {
-  const enqueueTask = createTaskQueue();
+export function createWeekTransfer(localWeek: LocalWeek, isProgramDirty: (programId: string) => boolean): WeekTransfer {
+  const runExclusive = createKeyedQueue();
 
   async function loadDeviceWeek({ status }: Connection, client: DeviceClient): Promise<DeviceWeek> {
     const deviceWeek = await readDeviceWeek(client, status.getState().status.storage.storageId);
@@ -41,7 +41,10 @@ export function createWeekTransfer(localWeek: LocalWeek, hasUnsentEdits: (progra
     if (hasWeekConflict(record, deviceWeek) && !isReplaceConfirmed) {
       return { kind: 'conflict', deviceSlots: deviceWeek.slots };
     }
-    const programIds = listSlotProgramIds(slots).filter((id) => !deviceWeek.programIds.has(id) || hasUnsentEdits(id));
+    // A restore leaves a program dirty until its media is uploaded again, and the week does not wait for that.
+    const programIds = listSlotProgramIds(slots).filter(
+      (id) => !deviceWeek.programIds.has(id) || (isProgramDirty(id) && !record.isRestorePending),
+    );
     if (programIds.length > 0) return { kind: 'unsentPrograms', programIds };
 
     await localWeek.commitRecord((latest) => ({ ...latest, baseSlots: deviceWeek.slots, sentSlots: slots }));
@@ -56,12 +59,12 @@ export function createWeekTransfer(localWeek: LocalWeek, hasUnsentEdits: (progra
 
   return {
     reloadWeek: (connection) =>
-      enqueueTask(async () => {
+      runExclusive('transfer', async () => {
         await loadDeviceWeek(connection, connection.backgroundClient);
       }),
 
     sendWeek: (connection, replacedSlots) =>
-      enqueueTask(async () => {
+      runExclusive('transfer', async () => {
         for (let attemptCount = 1; ; attemptCount += 1) {
           try {
             return await attemptSend(connection, replacedSlots);
@@ -74,7 +77,7 @@ export function createWeekTransfer(localWeek: LocalWeek, hasUnsentEdits: (progra
       }),
 
     discardEdits: (connection) =>
-      enqueueTask(async () => {
+      runExclusive('transfer', async () => {
         const deviceWeek = await loadDeviceWeek(connection, connection.client);
         const { before, after } = await localWeek.commitRecord(() => adoptDeviceWeek(deviceWeek));
         return getWeekChange(before.slots, after.slots);

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { DeviceHeader } from '@/components/ui/DeviceHeader';
+import { ScheduleContent } from '@/components/schedule/ScheduleContent';
 import { Screen } from '@/components/ui/Screen';
 
 export default function ScheduleRoute(): ReactNode {
   return (
     <Screen>
-      <DeviceHeader detail="" />
+      <ScheduleContent />
     </Screen>
   );
 }

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { WEEK_DAYS } from '@/domain/schedule/weekLayout';
+import { useAction } from '@/hooks/useAction';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Skeleton } from '../ui/Skeleton';
+
+export function ScheduleSkeleton(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <View role="progressbar" aria-label={t('common.loading')} className="flex-1 flex-row gap-1 py-2 pl-11 pr-2">
+      {WEEK_DAYS.map((day) => (
+        <View key={day} className="flex-1 gap-1">
+          <Skeleton className="mb-16 h-7 rounded-full" />
+          <Skeleton className={`rounded-md ${day > 5 ? 'mt-8 h-48' : 'h-24'}`} />
+          {day <= 5 && <Skeleton className="h-24 rounded-md" />}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function ScheduleLoadError({ error }: { error: unknown }): ReactNode {
+  const { t } = useTranslation();
+  const { schedule, programs } = useWorkspace();
+  const { title, description } = useErrorMessage()(error);
+  const { run, isBusy } = useAction();
+  const reloadAll = (): Promise<unknown> => Promise.all([schedule.getState().reload(), programs.getState().reload()]);
+
+  return (
+    <ScrollView contentContainerClassName="grow">
+      <EmptyState icon={CalendarX} title={title} message={description}>
+        <Button label={t('common.retry')} isBusy={isBusy} onPress={() => void run(reloadAll)} />
+      </EmptyState>
+    </ScrollView>
+  );
+}
+
+export function NoProgramsState(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <ScrollView contentContainerClassName="grow">
+      <EmptyState
+        icon={CalendarClock}
+        title={t('schedule.noPrograms.title')}
+        message={t('schedule.noPrograms.message')}
+      >
+        <Button icon={Plus} label={t('schedule.noPrograms.action')} onPress={() => router.navigate('/programs')} />
+      </EmptyState>
+    </ScrollView>
+  );
+}
