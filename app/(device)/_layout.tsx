@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { RescalePrompt } from '@/components/programs/RescalePrompt';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { UploadNotifier } from '@/components/uploads/UploadNotifier';
 import { useAppStores } from '@/context/AppStoresContext';
@@ -21,6 +22,7 @@ export default function DeviceLayout(): ReactNode {
             <Stack.Screen name="(tabs)" />
           </Stack>
           <UploadNotifier />
+          <RescalePrompt />
         </OverlayHost>
       </WorkspaceContext>
     </ConnectionContext>

@@ -1,8 +1,8 @@
 import type { Frame, Layer } from '../layer';
+import type { Canvas } from '../layerDefaults';
 import type { ProgramContent } from '../program';
 import type { Resolution } from '../resolution';
-
-type Canvas = Pick<ProgramContent, 'canvasW' | 'canvasH'>;
+import type { StoredProgram } from './programRecord';
 
 export function hasCanvasSize({ canvasW, canvasH }: Canvas, { width, height }: Resolution): boolean {
   return canvasW === width && canvasH === height;
@@ -44,4 +44,9 @@ export function rescaleProgram<Value extends Canvas & Pick<ProgramContent, 'laye
   if (hasCanvasSize(program, resolution)) return program;
   const layers = program.layers.map((layer) => rescaleLayer(layer, program, resolution));
   return { ...program, canvasW: resolution.width, canvasH: resolution.height, layers };
+}
+
+/** A program that awaits a restore is left out: a factory reset also resets the resolution. */
+export function listRescaleCandidates(programs: StoredProgram[], resolution: Resolution): StoredProgram[] {
+  return programs.filter((program) => !program.isRestorable && !hasCanvasSize(program, resolution));
 }

@@ -30,12 +30,11 @@ export function applyDeviceContent(
 
   const linkedRecord = { ...record, deviceVersion, unconfirmedContent: null, isRestorable: false };
   if (isEqual(deviceContent, record.content)) return { ...linkedRecord, deviceContent: null, hasConflict: false };
+  if (isEqual(deviceContent, record.unconfirmedContent)) return { ...linkedRecord, deviceContent };
   if (!hasUnsentEdits(record)) return { ...linkedRecord, content: deviceContent, pullCount: record.pullCount + 1 };
 
-  const isKnownContent = [record.deviceContent, record.unconfirmedContent].some((known) =>
-    isEqual(known, deviceContent),
-  );
-  return { ...linkedRecord, deviceContent, hasConflict: record.hasConflict || !isKnownContent };
+  const hasConflict = record.hasConflict || !isEqual(deviceContent, record.deviceContent);
+  return { ...linkedRecord, deviceContent, hasConflict };
 }
 
 /** The device reports `storageId`. A program of another storage was erased by a factory reset. */

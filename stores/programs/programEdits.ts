@@ -6,11 +6,8 @@ import { createRecord } from '@/domain/programs/programRecord';
 import { applyConflictChoice, applyEdit, type ConflictChoice } from '@/domain/programs/syncRules';
 import type { RecordTable } from './recordTable';
 
-export class ProgramLimitError extends Error {
-  override name = 'ProgramLimitError';
-}
-
-export type ProgramInput = Omit<ProgramContent, 'updatedAt'>;
+export type ContentTransform = (content: ProgramContent) => ProgramContent;
+type ProgramInput = Omit<ProgramContent, 'updatedAt'>;
 
 /** Changes to the phone's copies. Each resolves once it is stored, and none sends anything. */
 export interface ProgramEdits {
@@ -21,7 +18,7 @@ export interface ProgramEdits {
   saveProgram: (program: ProgramInput, basePullCount?: number) => Promise<void>;
   renameProgram: (programId: string, name: string) => Promise<void>;
   /** Applies `transform` to the latest content, and leaves `updatedAt` to it. */
-  transformProgram: (programId: string, transform: (content: ProgramContent) => ProgramContent) => Promise<void>;
+  transformProgram: (programId: string, transform: ContentTransform) => Promise<void>;
   /** Resolves to the id of the new program that holds the phone's version after `both`, and otherwise to `null`. */
   resolveConflict: (programId: string, choice: ConflictChoice) => Promise<string | null>;
 }
@@ -52,7 +49,7 @@ export function createProgramEdits(table: RecordTable, createId: () => string): 
       table.upsert(program.id, (record) => {
         if (record) return applyEdit(record, toContent(program, record.content), basePullCount);
         if (table.records.size >= MAX_PROGRAM_COUNT) {
-          throw new ProgramLimitError(`program count ${table.records.size} is at the limit ${MAX_PROGRAM_COUNT}`);
+          throw new RangeError(`program count ${table.records.size} is at the limit ${MAX_PROGRAM_COUNT}`);
         }
         return createRecord(toContent(program));
       }),

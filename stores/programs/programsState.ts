@@ -1,7 +1,7 @@
 import type { StoredProgram } from '@/domain/programs/programRecord';
 import type { DeviceSummary } from '@/storage/programStorage';
 import type { Connection } from '../session/connection';
-import type { ProgramEdits } from './programEdits';
+import type { ContentTransform, ProgramEdits } from './programEdits';
 import type { DeleteOutcome, SendOutcome } from './pushProgram';
 
 export interface ProgramList {
@@ -28,8 +28,11 @@ export interface ProgramsState extends ProgramList, ProgramEdits {
   /** Reconciles with the connected device now. The store also does so whenever the device reports a change. */
   reload: () => Promise<void>;
   attach: (connection: Connection) => void;
-  /** Rejects with `RequestCancelledError` without a connection. */
-  sendProgram: (programId: string) => Promise<SendOutcome>;
+  /**
+   * Rejects with `RequestCancelledError` without a connection. `toSentContent` changes what the device gets and not the
+   * phone's copy, which then stays `dirty`.
+   */
+  sendProgram: (programId: string, toSentContent?: ContentTransform) => Promise<SendOutcome>;
   /** Needs a connection if the program `isOnDevice`. */
   deleteProgram: (programId: string) => Promise<DeleteOutcome>;
 

@@ -105,7 +105,7 @@ export function createProgramsStore({ services, deviceId }: ProgramsStoreOptions
       watchRevision(connection, 'programs', () => reload(connection));
     },
 
-    sendProgram: async (programId) => sendProgram(getSyncContext(), programId),
+    sendProgram: async (programId, toSentContent) => sendProgram(getSyncContext(), programId, toSentContent),
 
     deleteProgram: async (programId) => {
       await runExclusive(programId, () => table.update(programId, (record) => (isOnDevice(record) ? record : null)));

@@ -30,33 +30,33 @@ export async function pullProgram(context: SyncContext, client: DeviceClient, pr
   }
 }
 
+function storeStorageId({ table }: SyncContext, storageId: string): Promise<void> {
+  return runInBatches([...table.records.keys()], (programId) =>
+    table.update(programId, (record) => applyStorageId(record, storageId)),
+  );
+}
+
 /** Reconciles every program with the device, and fetches only those whose revision changed, newest first. */
 export async function pullPrograms(context: SyncContext, onProgress: (pendingCount: number) => void): Promise<void> {
   const { connection, table, runExclusive } = context;
   const client = connection.backgroundClient;
 
-  const initialStorageId = getStorageId(connection);
-  await runInBatches([...table.records.keys()], (programId) =>
-    table.update(programId, (record) => applyStorageId(record, initialStorageId)),
-  );
-
   const recordsBeforeList = new Map(table.records);
   const entries = await client.listPrograms();
+  // Read after the list, because the last polled status can predate a reset that emptied it.
+  const { storageId } = (await client.getStatus()).storage;
 
   const listedIds = new Set(entries.map(({ id }) => id));
   const absentRecords = [...recordsBeforeList].filter(([id, record]) => isOnDevice(record) && !listedIds.has(id));
-  if (absentRecords.length > 0) {
-    // The last polled status can predate a reset that emptied the list.
-    const { storageId } = (await client.getStatus()).storage;
-    await runInBatches(absentRecords, ([programId, record]) =>
-      runExclusive(programId, () =>
-        // A record that changed meanwhile may have been sent after the list was read.
-        table.records.get(programId) === record
-          ? storeAbsence(context, programId, storageId)
-          : pullProgram(context, client, programId),
-      ),
-    );
-  }
+  await runInBatches(absentRecords, ([programId, record]) =>
+    runExclusive(programId, () =>
+      // A record that changed meanwhile may have been sent after the list was read.
+      table.records.get(programId) === record
+        ? storeAbsence(context, programId, storageId)
+        : pullProgram(context, client, programId),
+    ),
+  );
+  await storeStorageId(context, storageId);
 
   const isOutdated = ({ id, revision }: (typeof entries)[number]): boolean =>
     !table.skippedRecords.has(id) && table.records.get(id)?.deviceVersion?.revision !== revision;

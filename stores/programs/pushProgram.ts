@@ -1,9 +1,9 @@
 import { DeviceRefusedError, hasReplyCode } from '@/api/errors';
-import type { ProgramContent } from '@/domain/program';
-import type { ProgramRecord } from '@/domain/programs/programRecord';
+import { programContentSchema, type ProgramContent } from '@/domain/program';
 import { findSendProblem, type SendProblem } from '@/domain/programs/sendChecks';
 import { applyDeviceContent, applyStorageId } from '@/domain/programs/syncRules';
 import type { Connection } from '../session/connection';
+import type { ContentTransform } from './programEdits';
 import { pullProgram } from './pullPrograms';
 import { getStorageId, type SyncContext } from './syncContext';
 
@@ -31,13 +31,14 @@ async function settleRecord(context: SyncContext, programId: string): Promise<vo
   if (table.records.get(programId)?.unconfirmedContent) await pullProgram(context, connection.client, programId);
 }
 
-async function putRecord({ connection, table }: SyncContext, { content, deviceVersion }: ProgramRecord): Promise<void> {
+async function putContent(context: SyncContext, content: ProgramContent, baseRevision: number | null): Promise<void> {
+  const { connection, table } = context;
   const storageId = getStorageId(connection);
   const sentResolution = connection.status.getState().status.resolution;
   // Stored first, so that this content is recognized on the device after a lost reply or a killed app.
   await table.update(content.id, (record) => ({ ...record, unconfirmedContent: content }));
   try {
-    const { revision } = await connection.client.saveProgram(content, deviceVersion?.revision ?? null);
+    const { revision } = await connection.client.saveProgram(content, baseRevision);
     await table.update(content.id, (record) => ({
       ...applyDeviceContent(record, content, { storageId, revision }),
       sentResolution,
@@ -50,18 +51,23 @@ async function putRecord({ connection, table }: SyncContext, { content, deviceVe
   }
 }
 
-export function sendProgram(context: SyncContext, programId: string): Promise<SendOutcome> {
+export function sendProgram(
+  context: SyncContext,
+  programId: string,
+  toSentContent: ContentTransform = (content) => content,
+): Promise<SendOutcome> {
   const { connection, table } = context;
 
   async function attemptSend(wasOnDevice: boolean, canRetry: boolean): Promise<SendOutcome> {
     const record = table.records.get(programId);
     if (!record || (wasOnDevice && !record.deviceVersion && !record.isRestorable)) return { kind: 'deleted' };
     if (record.hasConflict) return { kind: 'conflict' };
-    const problem = await checkProgram(connection, record.content);
+    const content = programContentSchema.parse(toSentContent(record.content));
+    const problem = await checkProgram(connection, content);
     if (problem) return problem;
 
     try {
-      await putRecord(context, record);
+      await putContent(context, content, record.deviceVersion?.revision ?? null);
       return { kind: 'sent' };
     } catch (error) {
       const isNotFound = hasReplyCode(error, 'notFound');
