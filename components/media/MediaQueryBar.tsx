@@ -11,6 +11,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetContent } from '@/components/ui/SheetContent';
 import { MAX_CHROME_FONT_SCALE, Text } from '@/components/ui/Text';
+import { useFormat } from '@/context/FormatContext';
 import { DEFAULT_MEDIA_QUERY, MEDIA_KIND_FILTERS, MEDIA_SORT_ORDERS, type MediaQuery } from '@/domain/mediaQuery';
 
 interface MediaQueryBarProps {
@@ -22,6 +23,7 @@ interface MediaQueryBarProps {
 
 export function MediaQueryBar({ query, onChange, hasKindFilter, matchCount }: MediaQueryBarProps): ReactNode {
   const { t } = useTranslation();
+  const { formatNumber } = useFormat();
   const [isSortOpen, setIsSortOpen] = useState(false);
 
   return (
@@ -60,7 +62,7 @@ export function MediaQueryBar({ query, onChange, hasKindFilter, matchCount }: Me
             aria-live="polite"
             maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
           >
-            {t('media.itemCount', { count: matchCount })}
+            {t('media.itemCount', { count: matchCount, value: formatNumber(matchCount) })}
           </Text>
         </View>
       )}

@@ -1,5 +1,5 @@
 import { BAR_TICKER, LOBBY_WALL, SHOP_WINDOW_ID } from '@/dev/fake-device/profiles';
-import { getMediaTile, longPress } from '../support/mediaTab';
+import { getMediaTile, longPress, waitForSheet } from '../support/mediaTab';
 import { expect, test } from './support';
 
 const WEDNESDAY_MORNING_MS = Date.parse('2027-01-13T10:08Z');
@@ -46,8 +46,7 @@ test('play sheet', async ({ page, network, connectToDevice, openTab, capture, t 
   await capture('play-list-too-short');
 
   await page.getByRole('button', { name: t('media.play.add') }).click();
-  const picker = page.getByRole('dialog', { name: t('media.picker.title.all') });
-  await expect(picker).toBeInViewport({ ratio: 1 });
+  const picker = await waitForSheet(page, t('media.picker.title.all'));
   for (const name of ['Sale.png', 'Coffee.jpg']) await getMediaTile(picker, name).click();
   await capture('media-picker');
   await picker.getByRole('button', { name: t('media.picker.confirm', { count: 3 }) }).click();

@@ -1,10 +1,21 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 /** The tile of the media named `name`: a button, or a checkbox while selecting. */
 export function getMediaTile(scope: Page | Locator, name: string): Locator {
   return scope.getByTestId('media-grid').getByText(name, { exact: true });
 }
 
+/** Holds `target` until a sheet opens. */
 export async function longPress(target: Locator): Promise<void> {
-  await target.click({ delay: 900 });
+  await target.hover();
+  await target.page().mouse.down();
+  await expect(target.page().getByRole('dialog')).toBeVisible();
+  await target.page().mouse.up();
+}
+
+/** Waits until a sheet has slid in: an earlier click would scroll the whole page to reach its target. */
+export async function waitForSheet(page: Page, name: string | RegExp): Promise<Locator> {
+  const sheet = page.getByRole('dialog', { name });
+  await expect(sheet).toBeInViewport({ ratio: 1 });
+  return sheet;
 }
