@@ -10,6 +10,9 @@ export type Canvas = Pick<ProgramContent, 'canvasW' | 'canvasH'>;
 const LEGIBLE_FONT_SIZE_PX = 12;
 /** A canvas at least this many times as wide as it is high has room for a single row of layers. */
 const STRIP_ASPECT_RATIO = 5;
+/** Under this size a canvas has no pixels to spare for a margin. */
+const SMALL_CANVAS_SIDE_PX = 128;
+const MARGIN_RATIO = 0.05;
 /** The width of a wide letter. It sizes text before any glyph is measured. */
 const ESTIMATED_GLYPH_WIDTH_EM = 0.72;
 const FULL_WIDTH_PATTERN = /[\u2e80-\ud7ff]/g;
@@ -49,8 +52,8 @@ function getDefaultFrame(type: LayerType, canvas: Canvas): Frame {
       return { x: 0, y: canvasH - h, w: canvasW, h };
     }
     case 'clock': {
-      const size = isStrip || shortSide < 128 ? shortSide : Math.round(shortSide / 2);
-      const margin = Math.min(Math.round(shortSide * 0.05), Math.floor((shortSide - size) / 2));
+      const size = isStrip || shortSide < SMALL_CANVAS_SIDE_PX ? shortSide : Math.round(shortSide / 2);
+      const margin = Math.min(Math.round(shortSide * MARGIN_RATIO), Math.floor((shortSide - size) / 2));
       const x = canvasW > canvasH ? canvasW - size - margin : Math.floor((canvasW - size) / 2);
       return { x, y: margin, w: size, h: size };
     }
@@ -71,6 +74,22 @@ function getHeadlineFontSize(frame: Frame, text: string): number {
 /** A ticker moves against its reading direction, so that its first word enters first. */
 export function getDefaultScrollPath(text: string): ScrollPath {
   return isRightToLeft(text) ? 'right' : 'left';
+}
+
+/** Returns the default frame and font size of scrolling text: a band for a ticker, an area for any other path. */
+export function getDefaultScrollGeometry(scrollPath: ScrollPath, canvas: Canvas): { frame: Frame; fontSize: number } {
+  if (scrollPath === 'left' || scrollPath === 'right') {
+    const frame = getDefaultFrame('scroll', canvas);
+    return { frame, fontSize: getLineFontSize(frame) };
+  }
+  const { canvasW, canvasH } = canvas;
+  const shortSide = Math.min(canvasW, canvasH);
+  const margin = shortSide < SMALL_CANVAS_SIDE_PX ? 0 : Math.round(shortSide * MARGIN_RATIO);
+  // On a wide canvas the area leaves the right side to a clock.
+  const w = canvasW > canvasH ? Math.round(canvasW * 0.62) : canvasW - 2 * margin;
+  const h = Math.min(canvasH - 2 * margin, Math.round(w * 1.25));
+  const fontSize = Math.max(LEGIBLE_FONT_SIZE_PX, Math.round(Math.min(w, h) / 8));
+  return { frame: { ...centerFrame(canvas, w, h), x: margin }, fontSize };
 }
 
 type LayerFactory<Type extends LayerType> = (

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { isMediaLayer, type Layer, type LayerOf, type LayerType } from '../layer';
-import { getDefaultScrollPath } from '../layerDefaults';
 import { MAX_LAYER_COUNT } from '../limits';
 import { programContentSchema } from '../program';
 import { clampFrame } from './frame';
+import { followScrollDefaults } from './scrollDefaults';
 
 const { canvasW, canvasH, layers } = programContentSchema.shape;
 
@@ -74,20 +74,11 @@ export function reorderLayers(design: Design, layerIds: string[]): Design {
     : stackLayers(design, sortedLayers);
 }
 
-function applyPatch(layer: Layer, patch: LayerPatch): Layer {
-  const patched = { ...layer, ...patch };
-  const hasDefaultPath = layer.type === 'scroll' && layer.scrollPath === getDefaultScrollPath(layer.text);
-  // A ticker on its default path turns round when its text changes reading direction.
-  return hasDefaultPath && patched.type === 'scroll' && patched.text !== layer.text
-    ? { ...patched, scrollPath: getDefaultScrollPath(patched.text) }
-    : patched;
-}
-
 /** Changes one layer, and keeps it inside the canvas. */
 export function updateLayer(design: Design, layerId: string, patch: LayerPatch): Design {
   const updatedLayers = design.layers.map((layer) => {
     if (layer.id !== layerId) return layer;
-    const patched = applyPatch(layer, patch);
+    const patched = followScrollDefaults(layer, { ...layer, ...patch }, design);
     return { ...patched, ...clampFrame(patched, design) };
   });
   return { ...design, layers: updatedLayers };

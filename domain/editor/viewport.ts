@@ -5,6 +5,7 @@ import { clampNumber } from './frame';
 /** Free space around the fitted canvas, in points. It keeps the handles of a full-size layer in view. */
 export const VIEWPORT_PADDING = 16;
 
+const MIN_VIEWPORT_HEIGHT = 148;
 const MIN_ZOOM_RANGE = 4;
 /** Every canvas zooms at least to this many points per LED pixel. */
 const MIN_ZOOMED_SCALE = 2;
@@ -38,7 +39,9 @@ export interface Projection extends ScreenPoint {
   scale: number;
 }
 
-export const FIT_CAMERA: Camera = { zoom: 1, centerX: 0, centerY: 0 };
+export function getFitCamera({ canvasW, canvasH }: Canvas): Camera {
+  return { zoom: 1, centerX: canvasW / 2, centerY: canvasH / 2 };
+}
 
 export function getFitScale({ width, height, canvasW, canvasH }: Viewport): number {
   'worklet';
@@ -97,4 +100,10 @@ export function moveCamera(
 export function getCloseUpCamera({ x, y, w, h }: Frame, viewport: Viewport): Camera {
   const fittingZoom = getFitScale({ ...viewport, canvasW: w, canvasH: h }) / getFitScale(viewport);
   return { zoom: clampZoom(Math.max(2, fittingZoom * 0.8), viewport), centerX: x + w / 2, centerY: y + h / 2 };
+}
+
+/** Returns the height that shows `canvas` across `width`, with room to zoom into a strip, up to `maxHeight`. */
+export function getViewportHeight({ canvasW, canvasH }: Canvas, width: number, maxHeight: number): number {
+  const fittedHeight = ((width - 2 * VIEWPORT_PADDING) * canvasH) / canvasW + 2 * VIEWPORT_PADDING;
+  return Math.round(Math.min(Math.max(fittedHeight, MIN_VIEWPORT_HEIGHT), maxHeight));
 }

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Draft } from '@/domain/editor/draft';
 import type { Services } from '@/services/services';
@@ -22,7 +23,7 @@ interface DraftsStoreOptions {
   programs: ProgramsStore;
 }
 
-export function createDraftsStore({ services, deviceId }: DraftsStoreOptions): DraftsStore {
+export function createDraftsStore({ services, deviceId, programs }: DraftsStoreOptions): DraftsStore {
   const records = createDraftStorage(services.storage, deviceId);
   const writingIds = new Set<string>();
 
@@ -58,7 +59,7 @@ export function createDraftsStore({ services, deviceId }: DraftsStoreOptions): D
     draftsById: new Map(),
     unwrittenIds: new Set(),
     setDraft: (programId, draft) => {
-      if (!draft && !get().draftsById.has(programId)) return;
+      if (isEqual(draft, get().draftsById.get(programId) ?? null)) return;
       const draftsById = new Map(get().draftsById);
       if (draft) draftsById.set(programId, draft);
       else draftsById.delete(programId);
@@ -67,6 +68,10 @@ export function createDraftsStore({ services, deviceId }: DraftsStoreOptions): D
     },
   }));
 
-  void loadDrafts();
+  const whenLoaded = loadDrafts();
+  programs.getState().setDraftCheck((programId) => whenLoaded.then(() => store.getState().draftsById.has(programId)));
+  programs.getState().subscribeToDeletions((programId) => {
+    void whenLoaded.then(() => store.getState().setDraft(programId, null));
+  });
   return store;
 }

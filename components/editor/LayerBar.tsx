@@ -1,0 +1,91 @@
+import Layers from 'lucide-react-native/icons/layers';
+import Plus from 'lucide-react-native/icons/plus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { SheetContent } from '@/components/ui/SheetContent';
+import { useEditorState } from '@/context/EditorContext';
+import { getExcerpt } from '@/domain/editor/excerpt';
+import { useLayerActions } from '@/hooks/useLayerActions';
+import { useLayerInfo, type LayerInfo } from '@/hooks/useLayerInfo';
+import { LAYER_ICONS } from './layerIcons';
+import { LayerList } from './LayerList';
+import { LayerTypeList } from './LayerTypeList';
+import { useLayerAdder } from './useLayerAdder';
+import { useRevealSelected } from './useRevealSelected';
+
+const MAX_CHIP_LABEL_LENGTH = 16;
+
+/** The row of layer chips, with the buttons that add a layer and open the layer list. */
+export function LayerBar(): ReactNode {
+  const { t } = useTranslation();
+  const infos = useLayerInfo();
+  const selectedLayerId = useEditorState((state) => state.selectedLayerId);
+  const selectLayer = useEditorState((state) => state.selectLayer);
+  const actions = useLayerActions();
+  const { startAdding, mediaPicker } = useLayerAdder();
+  const { scrollRef, trackItem } = useRevealSelected(selectedLayerId);
+  const [openSheet, setOpenSheet] = useState<'add' | 'list' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  /** The type names a layer until a second layer has it. */
+  function getChipLabel({ layer, name }: LayerInfo): string {
+    const isOnlyOfType = infos.every((other) => other.layer === layer || other.layer.type !== layer.type);
+    return isOnlyOfType ? t(`editor.types.${layer.type}.shortName`) : getExcerpt(name, MAX_CHIP_LABEL_LENGTH);
+  }
+
+  return (
+    <View className="flex-row items-center gap-2 py-1 pl-4 pr-1">
+      <Chip icon={Plus} label={t('editor.layers.add')} onPress={() => setOpenSheet('add')} />
+      <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false} className="flex-1">
+        <View role="radiogroup" aria-label={t('editor.layers.title')} className="flex-row gap-2">
+          {infos.map((info) => (
+            <View key={info.layer.id} onLayout={trackItem(info.layer.id)}>
+              <Chip
+                icon={info.warning ? TriangleAlert : LAYER_ICONS[info.layer.type]}
+                label={getChipLabel(info)}
+                isSelected={info.layer.id === selectedLayerId}
+                onPress={() => selectLayer(info.layer.id)}
+              />
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+      <IconButton
+        icon={Layers}
+        label={t('editor.layers.openList')}
+        isDisabled={infos.length === 0}
+        onPress={() => setOpenSheet('list')}
+        className="-ml-2"
+      />
+
+      <Sheet isOpen={openSheet === 'add'} onClose={closeSheet}>
+        <SheetContent title={t('editor.layers.addTitle')}>
+          <LayerTypeList
+            getRefusal={actions.getRefusal}
+            onChoose={(type) => {
+              closeSheet();
+              startAdding(type);
+            }}
+          />
+        </SheetContent>
+      </Sheet>
+      <Sheet isOpen={openSheet === 'list'} onClose={closeSheet} hasClearBackdrop>
+        <LayerList
+          infos={infos}
+          selectedLayerId={selectedLayerId}
+          actions={actions}
+          onSelect={(layerId) => {
+            closeSheet();
+            selectLayer(layerId);
+          }}
+        />
+      </Sheet>
+      {mediaPicker}
+    </View>
+  );
+}
