@@ -23,6 +23,7 @@ export function MediaView({ media, scale, motion, usesThumbnails, volume, onVide
     <SourceVideo
       key={id}
       source={media.file}
+      poster={media.thumbnail}
       contentFit={contentFit}
       isPlaying={motion === 'playing'}
       volume={volume}

@@ -102,11 +102,12 @@ export function getPathPose({ samples }: ClosedPath, distance: number): Pose {
   let high = samples.length - 1;
   while (high - low > 1) {
     const middle = Math.floor((low + high) / 2);
-    if (samples[middle]!.distance <= distance) low = middle;
+    if ((samples[middle]?.distance ?? Infinity) <= distance) low = middle;
     else high = middle;
   }
-  const start = samples[low]!;
-  const end = samples[high]!;
+  const start = samples[low];
+  const end = samples[high];
+  if (!start || !end) throw new RangeError(`path has ${samples.length} samples`);
   const ratio = (distance - start.distance) / (end.distance - start.distance || 1);
   return {
     x: start.x + (end.x - start.x) * ratio,

@@ -1,12 +1,12 @@
 import type { LayerOf } from '../layer';
-import type { TextLine, TextRun } from '../text/lineLayout';
-import { type Span, splitClusters, splitParagraphs } from '../text/spans';
+import type { TextRun } from '../text/lineLayout';
+import { type MeasuredSpan, type Span, splitClusters, splitParagraphs } from '../text/spans';
 import type { ScrollTrack, TrackExtent } from './scrollTrack';
 
 export type ScrollText = Pick<LayerOf<'scroll'>, 'w' | 'h' | 'text' | 'font' | 'fontSize'>;
 
-/** A rigid piece of text: a run on a horizontal path, a line on a vertical one, a cluster on a closed one. */
-export type ScrollItem = TextLine & TrackExtent;
+/** A rigid piece of text: a run on a straight path, a cluster on a closed one. */
+export type ScrollItem = MeasuredSpan & TrackExtent;
 
 export interface TrackLayout {
   /** In LED pixels: the layer's font size, reduced where its glyphs would otherwise leave the frame. */
@@ -38,7 +38,6 @@ export function getTextStart({ textLength, windowLength, margin, isReversed }: T
   return isReversed ? windowLength - margin - textLength : margin;
 }
 
-export function toRunItem(run: TextRun, textStart: number): ScrollItem {
-  const { left, width } = run;
-  return { runs: [{ ...run, left: 0 }], width, length: width, center: textStart + left + width / 2 };
+export function toRunItem({ left, ...span }: TextRun, textStart: number): ScrollItem {
+  return { ...span, center: textStart + left + span.width / 2, length: span.width, crossOffset: 0 };
 }

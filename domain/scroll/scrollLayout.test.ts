@@ -8,7 +8,7 @@ import { BASELINE_OFFSET_EM, getItemPose, getPageIndex, isItemOnPage } from './s
 const CLOSED_PATHS = ['ellipse', 'rectangle', 'triangle', 'diamond'];
 
 const layOut = (fields) => layOutScrollLayer(createScrollLayer(fields), measureFakeText);
-const listRunTexts = ({ items }) => items.flatMap((item) => item.runs.map((run) => run.text));
+const listRunTexts = ({ items }) => items.map((item) => item.text);
 const sortCharacters = (text) => [...text.normalize().replace(/\s/g, '')].sort();
 
 function listVisibleItems({ items, track }, shift) {
@@ -98,7 +98,7 @@ test('glyphs on a closed path are spaced by their measured widths', () => {
 
 test('a long ticker starts with its first word at the left edge', () => {
   const [first] = listVisibleItems(layOut({ text: SAMPLE_TEXTS.longest }), 0);
-  expect(first.runs[0].text).toMatch(/^Offer\s1:/);
+  expect(first.text).toMatch(/^Offer\s1:/);
   expect(first.pose.x - first.width / 2).toBeCloseTo(-320 / 24 / 2 + 0.3);
 });
 
@@ -126,7 +126,7 @@ test('a short ticker enters on the right while it leaves on the left', () => {
 
 test('every line on a vertical path fits the width of the layer', () => {
   checkEveryLayout(['up', 'down'], ({ items, fontSize }, _shift, { w }) => {
-    expect(items.filter((item) => item.width * fontSize > w)).toEqual([]);
+    expect(items.filter((item) => (2 * Math.abs(item.crossOffset) + item.width) * fontSize > w)).toEqual([]);
   });
 });
 
@@ -134,7 +134,8 @@ test('an item appears and disappears only out of sight, and never jumps in betwe
   checkEveryLayout(SCROLL_PATHS, ({ items, track }, shift) => {
     const step = 0.05;
     const isAtEdge = (pose, item) =>
-      pose.opacity < 2 * step || Math.abs(pose.x + pose.y) > (track.windowLength + item.length) / 2 - 2 * step;
+      pose.opacity < 2 * step ||
+      Math.abs(track.kind === 'vertical' ? pose.y : pose.x) > (track.windowLength + item.length) / 2 - 2 * step;
     // The second pair of shifts crosses the end of the loop.
     for (const [before, after] of [
       [shift, shift + step],

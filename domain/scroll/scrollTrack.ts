@@ -12,6 +12,12 @@ export type ScrollTrack = { period: number; windowLength: number } & (
 export interface TrackExtent {
   center: number;
   length: number;
+  /** The distance from the middle of a vertical track, for a line that has several runs. */
+  crossOffset: number;
+}
+
+export interface ItemPose extends Pose {
+  opacity: number;
 }
 
 /** The distance in em from the middle of a capital letter down to the baseline, within 0.02 for every layer font. */
@@ -34,9 +40,9 @@ function wrapToPeriod(value: number, period: number): number {
 /** Returns where an item's centre is at `shift`, or `null` while the item is outside the window. */
 export function getItemPose(
   track: ScrollTrack,
-  { center, length }: TrackExtent,
+  { center, length, crossOffset }: TrackExtent,
   shift: number,
-): (Pose & { opacity: number }) | null {
+): ItemPose | null {
   'worklet';
   const { period, windowLength } = track;
 
@@ -52,12 +58,8 @@ export function getItemPose(
   const end = wrapToPeriod(center + length / 2 + shift, period);
   if (end - length >= windowLength) return null;
   const offset = end - length / 2 - windowLength / 2;
-  return {
-    x: track.kind === 'horizontal' ? offset : 0,
-    y: track.kind === 'vertical' ? offset : 0,
-    angle: 0,
-    opacity: 1,
-  };
+  if (track.kind === 'horizontal') return { x: offset, y: crossOffset, angle: 0, opacity: 1 };
+  return { x: crossOffset, y: offset, angle: 0, opacity: 1 };
 }
 
 /** Returns the page of travel that contains `shift`. Text that one page covers whole stays on page 0. */

@@ -53,9 +53,14 @@ export function layOutVertical(layer: ScrollText, measure: MeasureSpan): TrackLa
   const lines = wrapText(layer.text, layer.font, layer.w / fontSize - 2 * SIDE_MARGIN_EM, measure);
   const textLength = lines.length * LINE_HEIGHT_EM;
   const textStart = getTextStart({ textLength, windowLength, margin: 0, isReversed: false });
-  const lineItems = lines
-    .map((line, index) => ({ ...line, length: LINE_HEIGHT_EM, center: textStart + (index + 0.5) * LINE_HEIGHT_EM }))
-    .filter((item) => item.runs.length > 0);
+  const lineItems = lines.flatMap((line, index) =>
+    line.runs.map(({ left, ...span }) => ({
+      ...span,
+      center: textStart + (index + 0.5) * LINE_HEIGHT_EM,
+      length: LINE_HEIGHT_EM,
+      crossOffset: left + (span.width - line.width) / 2,
+    })),
+  );
   const { items, period } = repeatItems(lineItems, textLength, windowLength);
   return { fontSize, items, track: { kind: 'vertical', period, windowLength } };
 }

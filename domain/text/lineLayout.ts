@@ -4,6 +4,7 @@ import {
   groupWords,
   hasSameStyle,
   isSpace,
+  type MeasuredSpan,
   type MeasureSpan,
   mergeSpans,
   type Span,
@@ -20,13 +21,12 @@ export const SIDE_MARGIN_EM = 0.15;
 /** A phone rasterizes a text view into one texture, and draws nothing when that is too wide. */
 const MAX_RUN_WIDTH_EM = 24;
 
-/** A span with its horizontal extent in em. */
-export interface TextRun extends Span {
+/** A span and its position on a line, in em. */
+export interface TextRun extends MeasuredSpan {
   left: number;
-  width: number;
 }
 
-export interface TextLine {
+interface TextLine {
   runs: TextRun[];
   width: number;
 }

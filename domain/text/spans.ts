@@ -11,6 +11,11 @@ export interface Span {
   isFallback: boolean;
 }
 
+export interface MeasuredSpan extends Span {
+  /** The advance width in em. */
+  width: number;
+}
+
 /** Returns the advance width of `span` in em. */
 export type MeasureSpan = (span: Span) => number;
 

@@ -1,11 +1,14 @@
 import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
-import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
 import type { MediaSource } from '@/services/mediaSource';
+import { SourceImage } from './SourceImage';
 
 interface SourceVideoProps {
   source: MediaSource;
+  /** Shown until the first frame has loaded. */
+  poster: MediaSource;
   contentFit: 'contain' | 'cover';
   isPlaying: boolean;
   testID: string;
@@ -22,15 +25,19 @@ function configurePlayer(player: VideoPlayer, { volume, loop }: { volume: number
   player.audioMixingMode = 'mixWithOthers';
 }
 
-function LoadedVideo({ source, contentFit, isPlaying, volume = 0, onEnd }: SourceVideoProps): ReactElement {
+function LoadedVideo(props: SourceVideoProps & { onFirstFrame: () => void }): ReactElement {
+  const { source, contentFit, isPlaying, volume = 0, onEnd, onFirstFrame } = props;
   const player = useVideoPlayer({ uri: source.uri, headers: source.headers });
   const loop = onEnd === undefined;
 
   useEffect(() => configurePlayer(player, { volume, loop }), [player, volume, loop]);
 
   useEffect(() => {
-    if (isPlaying) player.play();
-    else player.pause();
+    if (!isPlaying) return player.pause();
+    player.play();
+    // expo-video pauses when the app leaves the foreground and does not resume.
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && player.play());
+    return () => subscription.remove();
   }, [player, isPlaying]);
 
   useEffect(() => {
@@ -41,6 +48,7 @@ function LoadedVideo({ source, contentFit, isPlaying, volume = 0, onEnd }: Sourc
 
   return (
     <VideoView
+      onFirstFrameRender={onFirstFrame}
       player={player}
       contentFit={contentFit}
       style={styles.video}
@@ -56,9 +64,11 @@ function LoadedVideo({ source, contentFit, isPlaying, volume = 0, onEnd }: Sourc
 /** A video from a device that fills its parent. */
 export function SourceVideo(props: SourceVideoProps): ReactElement {
   const loadableSource = useServices().mediaSource.useLoadableSource(props.source);
+  const [hasFirstFrame, setHasFirstFrame] = useState(false);
   return (
     <View style={StyleSheet.absoluteFill} testID={props.testID}>
-      {loadableSource && <LoadedVideo {...props} source={loadableSource} />}
+      {!hasFirstFrame && <SourceImage source={props.poster} contentFit={props.contentFit} testID="video-poster" />}
+      {loadableSource && <LoadedVideo {...props} source={loadableSource} onFirstFrame={() => setHasFirstFrame(true)} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 interface PausableTimeout {
   /** The elapsed time returns to 0 when this changes. */
@@ -11,7 +11,6 @@ interface PausableTimeout {
 /** Calls `onTimeout` once `isRunning` has been true for a total of `durationMs`. */
 export function usePausableTimeout({ resetKey, durationMs, isRunning, onTimeout }: PausableTimeout): void {
   const elapsedMs = useRef(0);
-  const handleTimeout = useEffectEvent(onTimeout);
 
   useEffect(() => {
     elapsedMs.current = 0;
@@ -20,10 +19,10 @@ export function usePausableTimeout({ resetKey, durationMs, isRunning, onTimeout 
   useEffect(() => {
     if (!isRunning) return;
     const startMs = performance.now();
-    const timer = setTimeout(() => handleTimeout(), durationMs - elapsedMs.current);
+    const timer = setTimeout(onTimeout, durationMs - elapsedMs.current);
     return () => {
       clearTimeout(timer);
       elapsedMs.current += performance.now() - startMs;
     };
-  }, [resetKey, durationMs, isRunning]);
+  }, [resetKey, durationMs, isRunning, onTimeout]);
 }

@@ -3,7 +3,7 @@ import { type FrameInfo, useAnimatedReaction, useFrameCallback, useSharedValue }
 import { scheduleOnRN } from 'react-native-worklets';
 import type { ScrollLayout } from '@/domain/scroll/scrollLayout';
 import { getPageIndex, isItemOnPage } from '@/domain/scroll/scrollTrack';
-import type { TextAppearance } from '../text/SpanText';
+import type { TextAppearance } from '../text/spanStyle';
 import { MovingScrollItem } from './ScrollItemView';
 
 interface MovingScrollTextProps {

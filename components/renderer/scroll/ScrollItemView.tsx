@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import type { ScrollItem } from '@/domain/scroll/scrollItems';
-import { getItemPose, type ScrollTrack, type TrackExtent } from '@/domain/scroll/scrollTrack';
-import { SpanText, type TextAppearance } from '../text/SpanText';
+import { getItemPose, type ItemPose, type ScrollTrack } from '@/domain/scroll/scrollTrack';
+import { getSpanBox, getSpanText, type SpanTransform, type TextAppearance } from '../text/spanStyle';
 
 interface ScrollItemProps {
   item: ScrollItem;
@@ -12,61 +12,46 @@ interface ScrollItemProps {
 }
 
 /** A hidden item's style is constant, so Reanimated sends no update for it. */
-function getPoseStyle(track: ScrollTrack, extent: TrackExtent, shift: number, fontSize: number): ViewStyle {
+function getPoseStyle(pose: ItemPose | null, fontSize: number, spanTransform: SpanTransform): TextStyle {
   'worklet';
-  const pose = getItemPose(track, extent, shift);
   if (!pose) return { opacity: 0 };
+  const { x, y, angle, opacity } = pose;
   return {
-    opacity: pose.opacity,
-    transform: [{ translateX: pose.x * fontSize }, { translateY: pose.y * fontSize }, { rotate: `${pose.angle}rad` }],
+    opacity,
+    transform: [
+      { translateX: x * fontSize },
+      { translateY: y * fontSize },
+      { rotate: `${angle.toFixed(4)}rad` },
+      ...spanTransform,
+    ],
   };
-}
-
-/** Centres the item on its parent's centre, the origin of every pose. */
-function getBoxStyle({ width }: ScrollItem, fontSize: number): ViewStyle {
-  const size = { width: width * fontSize, height: fontSize };
-  return {
-    position: 'absolute',
-    left: '50%',
-    top: '50%',
-    marginLeft: -size.width / 2,
-    marginTop: -size.height / 2,
-    ...size,
-  };
-}
-
-function renderRuns({ runs }: ScrollItem, appearance: TextAppearance): ReactElement[] {
-  const { fontSize } = appearance;
-  return runs.map((run, index) => (
-    <SpanText
-      key={index}
-      span={run}
-      appearance={appearance}
-      centerX={(run.left + run.width / 2) * fontSize}
-      centerY={fontSize / 2}
-    />
-  ));
 }
 
 export function StillScrollItem({ item, track, appearance }: ScrollItemProps): ReactElement {
-  const { fontSize } = appearance;
+  const { style, transform } = getSpanBox(item, appearance);
+  const poseStyle = getPoseStyle(getItemPose(track, item, 0), appearance.fontSize, transform);
   return (
-    <View style={[getBoxStyle(item, fontSize), getPoseStyle(track, item, 0, fontSize)]} testID="scroll-item">
-      {renderRuns(item, appearance)}
-    </View>
+    <Text allowFontScaling={false} style={[style, styles.origin, poseStyle]} testID="scroll-item">
+      {getSpanText(item)}
+    </Text>
   );
 }
 
-export const MovingScrollItem = memo(function MovingScrollItem(
-  props: ScrollItemProps & { shift: SharedValue<number> },
-): ReactElement {
+interface MovingScrollItemProps extends ScrollItemProps {
+  shift: SharedValue<number>;
+}
+
+export const MovingScrollItem = memo(function MovingScrollItem(props: MovingScrollItemProps): ReactElement {
   const { item, track, appearance, shift } = props;
-  const { center, length } = item;
   const { fontSize } = appearance;
-  const poseStyle = useAnimatedStyle(() => getPoseStyle(track, { center, length }, shift.get(), fontSize));
+  const { style, transform } = getSpanBox(item, appearance);
+  const poseStyle = useAnimatedStyle(() => getPoseStyle(getItemPose(track, item, shift.get()), fontSize, transform));
   return (
-    <Animated.View style={[getBoxStyle(item, fontSize), poseStyle]} testID="scroll-item">
-      {renderRuns(item, appearance)}
-    </Animated.View>
+    <Animated.Text allowFontScaling={false} style={[style, styles.origin, poseStyle]} testID="scroll-item">
+      {getSpanText(item)}
+    </Animated.Text>
   );
 });
+
+/** A pose is relative to the layer's centre. */
+const styles = StyleSheet.create({ origin: { left: '50%', top: '50%' } });
