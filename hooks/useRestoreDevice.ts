@@ -5,9 +5,13 @@ import { useConnection } from '@/context/ConnectionContext';
 import { useDialog } from '@/context/DialogContext';
 import { useToast } from '@/context/ToastContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import type { MediaState } from '@/stores/media/mediaStore';
 import type { ProgramsState } from '@/stores/programs/programsState';
-import { listLostMediaIds, listProgramsToRestore, restorePrograms } from '@/stores/schedule/restorePrograms';
+import {
+  listLostMediaIds,
+  listProgramsToRestore,
+  restorePrograms,
+  type MediaIndex,
+} from '@/stores/schedule/restorePrograms';
 import { playSuccessHaptic } from './haptics';
 import { useAction } from './useAction';
 import { useClockSync } from './useClockSync';
@@ -28,7 +32,7 @@ interface DeviceRestore {
 
 function listLostMediaNames(
   { programs, deviceSummary }: Pick<ProgramsState, 'programs' | 'deviceSummary'>,
-  mediaById: MediaState['itemsById'],
+  mediaById: MediaIndex,
   unknownName: string,
 ): string[] {
   const lostMediaIds = listLostMediaIds(listProgramsToRestore(programs, mediaById), mediaById);

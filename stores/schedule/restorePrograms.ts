@@ -1,10 +1,11 @@
+import type { MediaItem } from '@/domain/media';
 import type { StoredProgram } from '@/domain/programs/programRecord';
 import { listMissingMediaIds } from '@/domain/programs/sendChecks';
 import { matchMediaByName, omitMedia, relinkMedia } from '@/domain/schedule/lostMedia';
-import type { MediaState, MediaStore } from '../media/mediaStore';
+import type { MediaStore } from '../media/mediaStore';
 import type { ProgramsStore } from '../programs/programsStore';
 
-type MediaIndex = MediaState['itemsById'];
+export type MediaIndex = ReadonlyMap<string, MediaItem>;
 
 /** Lists the programs that the device lost, and those that it has again without their media. */
 export function listProgramsToRestore(programs: readonly StoredProgram[], mediaById: MediaIndex): StoredProgram[] {
