@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { FakeDevice } from '@/dev/fake-device/fakeDevice';
 import { SHOP_WINDOW, SHOP_WINDOW_ID } from '@/dev/fake-device/profiles';
+import { SUMMER_SALE_PROGRAM } from '@/dev/sample-content/programs';
 import { createPlayRequest } from '@/tests/support/mediaItems';
 import { expect, test } from './support/fixtures';
 import { getMediaTile, longPress, waitForSheet } from './support/mediaTab';
@@ -60,8 +61,15 @@ test.describe('on an empty box', () => {
     }
   });
 
-  test('a file uploaded inside the picker joins the list', async ({ page, network, connectToDevice, openTab }) => {
-    network.getDevice(SHOP_WINDOW_ID).seedContent({ mediaCount: 1 });
+  test('the picker waits for a file uploaded inside it, which then joins the list', async ({
+    page,
+    network,
+    connectToDevice,
+    openTab,
+  }) => {
+    const device = network.getDevice(SHOP_WINDOW_ID);
+    device.seedContent({ mediaCount: 1 });
+    const releaseChunkReplies = device.holdReplies({ path: /\/chunks$/ });
     await connectToDevice(SHOP_WINDOW_ID);
     await openTab('media');
     await getMediaTile(page, '1 Sunset loop.mp4').click();
@@ -74,6 +82,8 @@ test.describe('on an empty box', () => {
     const uploadButton = picker.getByRole('button', { name: 'Upload', exact: true });
     const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), uploadButton.click()]);
     await fileChooser.setFiles(image);
+    await expect(picker.getByRole('button', { name: 'Uploading…' })).toBeDisabled();
+    releaseChunkReplies();
     await pressButton(page, 'Use 2 items');
 
     await expect(sheet.getByRole('button', { name: 'Reorder 菜单 #2.png, 2 of 2' })).toBeVisible();
@@ -144,6 +154,29 @@ test.describe('on a box with content', () => {
     await expect(devicePage.getByTestId('media-video-sunset-loop')).toBeVisible();
   });
 
+  test('a program that another phone saves during the confirmation keeps its media, and is named', async ({
+    page,
+    network,
+    connectToDevice,
+    openTab,
+  }) => {
+    await connectToDevice(SHOP_WINDOW_ID);
+    await openTab('media');
+    await longPress(getMediaTile(page, 'Waves.mp4'));
+    await (await waitForSheet(page, 'Waves.mp4')).getByRole('button', { name: 'Delete' }).click();
+    const dialog = page.getByRole('alertdialog');
+    await expect(dialog).toContainText('Delete “Waves.mp4”?');
+
+    const layers = SUMMER_SALE_PROGRAM.layers.map((layer) =>
+      layer.type === 'video' ? { ...layer, mediaIds: ['waves'] } : layer,
+    );
+    const program = { ...SUMMER_SALE_PROGRAM, id: 'beach', name: 'Beach', layers };
+    await network.getDevice(SHOP_WINDOW_ID).createClient().saveProgram(program, null);
+    await dialog.getByRole('button', { name: 'Delete' }).click();
+
+    await expect(dialog).toContainText('Remove it from “Beach” first');
+  });
+
   test('the sheet plays a preview of a video', async ({ page, connectToDevice, openTab }) => {
     await connectToDevice(SHOP_WINDOW_ID);
     await openTab('media');
@@ -165,7 +198,7 @@ test.describe('on a box with content', () => {
     await expect(page.getByText('1,000 items')).toBeVisible();
     await expect(getMediaTile(page, 'Open.jpg')).toHaveCount(0);
 
-    await page.getByLabel('Search media').fill('ÓPEN');
+    await page.getByLabel('Search media').pressSequentially('ÓPEN');
     await page.getByRole('button', { name: 'Sort: Newest first' }).click();
     await (await waitForSheet(page, 'Sort by')).getByRole('radio', { name: 'Oldest first' }).click();
 

@@ -10,6 +10,8 @@ import { findMediaItems } from '@/domain/mediaQuery';
 export interface MediaSelection {
   /** In selection order. An id counts only while the device has it: after its upload, and until its deletion. */
   items: MediaItem[];
+  /** Also the ids that `items` lacks. */
+  ids: string[];
   toggleItem: (mediaId: string) => void;
   /** Selects media that is still uploading. */
   appendIds: (mediaIds: string[]) => void;
@@ -37,6 +39,7 @@ export function useMediaSelection(initialIds: string[] = []): MediaSelection {
 
   return {
     items,
+    ids,
     setIds,
     appendIds: (mediaIds) => {
       if (!refuseOverLimit(mediaIds.length)) setIds((current) => [...current, ...mediaIds]);

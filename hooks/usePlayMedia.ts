@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '@/context/ConnectionContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { MediaItem } from '@/domain/media';
 import type { PlaySettings } from '@/domain/playDraft';
@@ -23,24 +24,27 @@ export function useSendMedia(): (items: MediaItem[], settings: PlaySettings) => 
 }
 
 interface QuickPlay {
-  /** Loops `item` with the scale last chosen for the device. */
-  playItem: (item: MediaItem) => void;
+  /** Loops one item with the scale last chosen for the device. */
+  playItem: (mediaId: string) => void;
   /** The id of the item whose request is pending. */
   pendingId: string | null;
 }
 
 export function useQuickPlay(): QuickPlay {
+  const { media } = useConnection();
   const { playOptions } = useWorkspace();
   const sendMedia = useSendMedia();
   const { run, isBusy } = useAction();
   const [lastId, setLastId] = useState<string | null>(null);
 
-  return {
-    pendingId: isBusy ? lastId : null,
-    playItem: (item) =>
-      void run(() => {
-        setLastId(item.id);
-        return sendMedia([item], { ...playOptions.getState().options, mode: 'single', overridesSchedule: false });
-      }),
-  };
+  function playItem(mediaId: string): void {
+    const item = media.getState().itemsById.get(mediaId);
+    if (!item) return;
+    void run(() => {
+      setLastId(mediaId);
+      return sendMedia([item], { ...playOptions.getState().options, mode: 'single', overridesSchedule: false });
+    });
+  }
+
+  return { playItem, pendingId: isBusy ? lastId : null };
 }

@@ -46,7 +46,7 @@ export function MediaLibrary(): ReactNode {
         {...state}
         onPress={() => openPlaySheet(item.id)}
         onLongPress={() => setMenuItem(item)}
-        onPlay={() => playItem(item)}
+        onPlay={() => playItem(item.id)}
         isPlayBusy={pendingId === item.id}
       />
     );
@@ -65,7 +65,7 @@ export function MediaLibrary(): ReactNode {
       ) : (
         <MediaHeader onSelect={() => startSelection([])} onUpload={uploadMedia} />
       )}
-      <UploadQueuePanel onPlay={openPlaySheet} className="mx-4 mt-3" />
+      <UploadQueuePanel onPlay={playItem} className="mx-4 mt-3" />
       <MediaGrid maxColumnCount={MAX_COLUMN_COUNT} renderTile={renderTile} onUpload={uploadMedia} />
       <PlayingListBar onEdit={openPlaySheet} />
       <MediaMenuSheet

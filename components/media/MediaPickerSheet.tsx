@@ -3,13 +3,16 @@ import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetContent } from '@/components/ui/SheetContent';
 import { UploadQueuePanel } from '@/components/uploads/UploadQueuePanel';
 import { useOptionalConnection } from '@/context/ConnectionContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
 import type { MediaItem } from '@/domain/media';
+import { isActive } from '@/domain/upload/upload';
 import { useMediaSelection } from '@/hooks/useMediaSelection';
 import { usePickAndUpload } from '@/hooks/usePickAndUpload';
 import { MediaGrid } from './MediaGrid';
@@ -57,8 +60,13 @@ function MediaPicker({
 }: MediaPickerSheetProps & { title: string }): ReactNode {
   const { t } = useTranslation();
   const pickAndUpload = usePickAndUpload();
-  const { items, toggleItem, appendIds } = useMediaSelection(initialIds);
+  const { items, ids, toggleItem, appendIds } = useMediaSelection(initialIds);
+  // Confirming now would leave out the files that were picked here and have not arrived yet.
+  const isUploading = useStore(useWorkspace().uploads, ({ uploads }) =>
+    uploads.some((upload) => isActive(upload) && ids.includes(upload.id)),
+  );
   const count = items.length;
+  const confirmLabel = count === 0 ? t('media.picker.nothingChosen') : t('media.picker.confirm', { count });
 
   const uploadAndSelect = (): void => void pickAndUpload({ kind }).then(appendIds);
 
@@ -71,8 +79,8 @@ function MediaPicker({
     <View className="flex-row gap-2">
       <Button variant="secondary" icon={Upload} label={t('media.upload')} onPress={uploadAndSelect} />
       <Button
-        label={count === 0 ? t('media.picker.nothingChosen') : t('media.picker.confirm', { count })}
-        isDisabled={count === 0}
+        label={isUploading ? t('media.picker.uploading') : confirmLabel}
+        isDisabled={count === 0 || isUploading}
         onPress={confirmSelection}
         className="flex-1"
       />

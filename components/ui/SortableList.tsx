@@ -9,6 +9,7 @@ import { playTickHaptic } from '@/hooks/haptics';
 import { Icon } from './Icon';
 
 const AUTO_SCROLL_EDGE_HEIGHT = 40;
+const AUTO_SCROLL_POINTS_PER_SEC = 600;
 
 interface SortableListProps<Item> {
   items: Item[];
@@ -52,6 +53,7 @@ export function SortableList<Item>(props: SortableListProps<Item>): ReactNode {
       onDragEnd={({ data, fromIndex, toIndex }) => fromIndex !== toIndex && onReorder(data)}
       scrollableRef={scrollRef}
       autoScrollActivationOffset={AUTO_SCROLL_EDGE_HEIGHT}
+      autoScrollMaxVelocity={AUTO_SCROLL_POINTS_PER_SEC}
       autoScrollMaxOverscroll={0}
       customHandle
       overDrag="none"

@@ -13,11 +13,14 @@ async function openMedia() {
   await renderApp(getNetwork());
   await connectToDevice(getNetwork(), SHOP_WINDOW_ID);
   openTab('Media');
-  await screen.findByText('Sale.png');
+  await screen.findByLabelText('Play Sale.png');
+}
+
+async function pressLabel(label: string) {
+  fireEvent.press(await screen.findByLabelText(label));
 }
 
 const getTile = (name: string) => screen.getByLabelText(new RegExp(`^${name}, `));
-const pressLabel = async (label: string) => fireEvent.press(await screen.findByLabelText(label));
 const listPlayBodies = () =>
   getDevice()
     .requests.filter(({ path }) => path === '/playback/media')

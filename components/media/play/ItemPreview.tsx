@@ -30,8 +30,6 @@ export function ItemPreview({ item, scale }: { item: MediaItem; scale: ScaleMode
     <View className="min-h-24 justify-center gap-2 rounded-card bg-surface p-2">
       <View accessible role="img" aria-label={t('media.play.preview', { name: item.name })}>
         <OutputFrame testID="play-preview" maxHeight={maxHeight}>
-          {/* The thumbnail shows until the video's first frame arrives. */}
-          {media && item.kind === 'video' && <MediaView media={media} scale={scale} motion="still" />}
           {media && <MediaView media={media} scale={scale} motion={isMotionReduced ? 'paused' : 'playing'} />}
         </OutputFrame>
       </View>

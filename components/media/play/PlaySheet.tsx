@@ -85,7 +85,7 @@ function PlayForm({ mediaIds, onPlayed }: { mediaIds: string[]; onPlayed: () => 
         onChange={setMode}
       />
       {!isList && firstItem && <ItemPreview item={firstItem} scale={scale} />}
-      {isList && <PlaylistEditor list={list} imageDurationSec={imageDurationSec} />}
+      {isList && <PlaylistEditor items={list.items} imageDurationSec={imageDurationSec} onChange={list.setIds} />}
       {isList && items.some(({ kind }) => kind === 'image') && (
         <ImageDurationStepper
           durationSec={imageDurationSec}

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -12,7 +12,6 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/context/FormatContext';
 import type { MediaItem } from '@/domain/media';
 import { getItemDurationSec } from '@/domain/playDraft';
-import type { MediaSelection } from '@/hooks/useMediaSelection';
 import { MediaPickerSheet } from '../MediaPickerSheet';
 import { MediaPicture } from '../MediaPicture';
 
@@ -20,15 +19,22 @@ import { MediaPicture } from '../MediaPicture';
 const MAX_LIST_HEIGHT = 240;
 
 interface PlaylistEditorProps {
-  list: MediaSelection;
+  items: MediaItem[];
   imageDurationSec: number;
+  onChange: (mediaIds: string[]) => void;
 }
 
-export function PlaylistEditor({ list, imageDurationSec }: PlaylistEditorProps): ReactNode {
+/** Memoized, because a list has up to 200 rows and the sheet renders for each of its other options. */
+export const PlaylistEditor = memo(function PlaylistEditor({
+  items,
+  imageDurationSec,
+  onChange,
+}: PlaylistEditorProps): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const mediaIds = items.map(({ id }) => id);
 
   const renderRow = (item: MediaItem): ReactNode => (
     <>
@@ -45,7 +51,7 @@ export function PlaylistEditor({ list, imageDurationSec }: PlaylistEditorProps):
         icon={X}
         tone="muted"
         label={t('media.play.remove', { name: item.name })}
-        onPress={() => list.toggleItem(item.id)}
+        onPress={() => onChange(mediaIds.filter((id) => id !== item.id))}
       />
     </>
   );
@@ -53,25 +59,25 @@ export function PlaylistEditor({ list, imageDurationSec }: PlaylistEditorProps):
   return (
     <View className="overflow-hidden rounded-card border border-border bg-background">
       <Animated.ScrollView testID="playlist" ref={scrollRef} nestedScrollEnabled style={{ maxHeight: MAX_LIST_HEIGHT }}>
-        <View className={list.items.length > 0 ? 'p-1' : ''}>
+        <View className={items.length > 0 ? 'p-1' : ''}>
           <SortableList
-            items={list.items}
+            items={items}
             getKey={(item) => item.id}
             getLabel={(item) => item.name}
             renderItem={renderRow}
-            onReorder={(items) => list.setIds(items.map(({ id }) => id))}
+            onReorder={(reorderedItems) => onChange(reorderedItems.map(({ id }) => id))}
             scrollRef={scrollRef}
           />
         </View>
       </Animated.ScrollView>
-      {list.items.length > 0 && <Divider />}
+      {items.length > 0 && <Divider />}
       <Button variant="link" icon={Plus} label={t('media.play.add')} onPress={() => setIsPickerOpen(true)} />
       <MediaPickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        initialIds={list.items.map(({ id }) => id)}
-        onConfirm={list.setIds}
+        initialIds={mediaIds}
+        onConfirm={onChange}
       />
     </View>
   );
-}
+});
