@@ -39,6 +39,11 @@ export function NowPlayingCard(): ReactNode {
   const origin = usePlaybackOrigin();
   const isIdle = source.kind === 'idle';
 
+  function getTitle(): string {
+    if (source.kind === 'testPattern') return t(`settings.patterns.${source.pattern}`);
+    return isIdle ? t('home.idle.title') : currentName;
+  }
+
   const stopPlayback = (): Promise<unknown> =>
     status.getState().sendCommand((client) => client.stopPlayback(source.kind));
 
@@ -54,7 +59,7 @@ export function NowPlayingCard(): ReactNode {
             {t(`home.state.${displayState}`)}
           </Text>
           <Text testID="current-name" variant="heading" numberOfLines={2}>
-            {isIdle ? t('home.idle.title') : currentName}
+            {getTitle()}
           </Text>
           {origin !== null && (
             <Text variant="detail" tone="secondary">

@@ -56,6 +56,7 @@ export function TestPatternSection(): ReactNode {
           <Button
             variant="secondary"
             icon={Square}
+            isIconFilled
             label={t('settings.patterns.stop')}
             isBusy={stopAction.isBusy}
             onPress={() => stopAction.run(stopPattern)}

@@ -2,15 +2,15 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { toast, Toaster } from 'sonner-native';
 import { ToastContext, type ShowToast, type ToastRequest } from '@/context/ToastContext';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const TOAST_DURATION_MS = 4000;
-const ACTION_TOAST_DURATION_MS = 8000;
+const TOAST_DURATION_MS = 3500;
+const ACTION_TOAST_DURATION_MS = 7000;
 
 const TONE_ICONS = {
   success: { icon: CircleCheck, tone: 'success' },
@@ -32,14 +32,15 @@ function ToastCard({
         className="min-h-14 w-full max-w-[520px] flex-row items-center gap-3 rounded-card border border-outline bg-surface py-2.5 pl-4 pr-2"
       >
         <Icon {...TONE_ICONS[tone]} size={22} />
-        <View className="flex-1">
+        {/* A toast covers the header, so a tap clears it. */}
+        <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} className="flex-1 justify-center self-stretch">
           <Text variant="strong">{title}</Text>
           {description !== undefined && (
             <Text variant="detail" tone="secondary" numberOfLines={5}>
               {description}
             </Text>
           )}
-        </View>
+        </Pressable>
         {action && (
           <Button
             variant="link"

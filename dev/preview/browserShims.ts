@@ -5,3 +5,11 @@ Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
 // react-native-web logs an error for each Back listener; a browser has no such button.
 Object.assign(BackHandler, { addEventListener: () => ({ remove: () => undefined }) });
+
+// expo-video's web player drops the promise of play(), which rejects when a pause or an unmount interrupts it.
+const playMedia = HTMLMediaElement.prototype.play;
+HTMLMediaElement.prototype.play = function playUnlessInterrupted() {
+  return playMedia.call(this).catch((error: DOMException) => {
+    if (error.name !== 'AbortError') throw error;
+  });
+};
