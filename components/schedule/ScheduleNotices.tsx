@@ -19,7 +19,7 @@ export function ScheduleNotices(): ReactNode {
   const { run, isBusy } = useAction();
 
   return (
-    <ScrollView className="max-h-[30%] shrink-0 grow-0" contentContainerClassName="gap-1.5 px-2 pb-1.5">
+    <ScrollView className="max-h-[30%] shrink-0 grow-0" contentContainerClassName="gap-1.5 px-2 py-1.5">
       <RestoreNotice />
       {loadError !== null && (
         <Notice

@@ -11,7 +11,7 @@ import { HourAxis } from './HourAxis';
 const DEFAULT_FIRST_HOUR = 7;
 const MIN_HOUR_HEIGHT = 22;
 /** The header, the weekday strip, the send bar and the tab bar. */
-const CHROME_HEIGHT = 290;
+const CHROME_HEIGHT = 296;
 /** Room for the first and the last hour label. */
 const VERTICAL_PADDING = 10;
 /** How much of the day shows above the time that the form is about. */
