@@ -1,38 +1,51 @@
+import { useFocusEffect } from 'expo-router';
+import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
-import { createDeviceClient } from '@/api/deviceClient';
-import { createHttpTransport } from '@/api/httpTransport';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConnectFooter } from '@/components/connect/ConnectFooter';
+import { DeviceList } from '@/components/connect/DeviceList';
+import { HotspotSheet } from '@/components/connect/hotspot/HotspotSheet';
+import { LossNotice } from '@/components/connect/LossNotice';
+import { PasswordSheet } from '@/components/connect/PasswordSheet';
+import { SignInProgress } from '@/components/connect/SignInProgress';
+import { useSignInFailureToast } from '@/components/connect/useSignInErrors';
+import { LanguageSheet } from '@/components/settings/LanguageSheet';
 import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
-import { TextField } from '@/components/ui/TextField';
 import { useAppStores } from '@/context/AppStoresContext';
-import { useServices } from '@/context/ServicesContext';
-import { useAction } from '@/hooks/useAction';
 
 export default function ConnectRoute(): ReactNode {
-  const { session } = useAppStores();
-  const { http } = useServices();
-  const { run } = useAction();
-  const [text, setText] = useState('');
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const [isLanguageOpen, setIsLanguageOpen] = useState(false);
 
-  async function connectToAddress(): Promise<void> {
-    const [ip = '', port] = text.split(':');
-    const info = await createDeviceClient(
-      createHttpTransport({ http, address: { ip, port: Number(port) } }),
-    ).getDeviceInfo();
-    await session.getState().signIn({ ...info, ip, lastSeenAt: new Date().toISOString(), connectionKind: 'lan' });
-  }
+  useFocusEffect(useAppStores().connect.activate);
+  useSignInFailureToast();
 
   return (
     <Screen hasBottomInset>
-      <Header title="Dotcast" subtitle="Choose a screen to control" leading={<Logo size={44} />} />
-      <TextField
-        testID="manual-address"
-        label="Manual IP"
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={() => run(connectToAddress)}
-      />
+      <Header title="Dotcast" subtitle={t('connect.subtitle')} leading={<Logo size={44} />}>
+        <IconButton
+          variant="raised"
+          icon={Languages}
+          label={t('common.language.title')}
+          onPress={() => setIsLanguageOpen(true)}
+        />
+      </Header>
+      {/* The view measures itself inside its parent, which starts below the top inset. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={{ flex: 1 }}>
+        <LossNotice />
+        <DeviceList />
+        <SignInProgress />
+        <ConnectFooter />
+      </KeyboardAvoidingView>
+      <PasswordSheet />
+      <HotspotSheet />
+      <LanguageSheet isOpen={isLanguageOpen} onClose={() => setIsLanguageOpen(false)} />
     </Screen>
   );
 }
