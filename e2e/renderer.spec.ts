@@ -46,7 +46,7 @@ function readDigits(page: Page): Promise<string> {
     clips
       .flatMap((clip) => {
         const { top, bottom } = clip.getBoundingClientRect();
-        return [...clip.querySelectorAll('[dir]')].filter((value) => {
+        return Array.from(clip.querySelectorAll('[dir]')).filter((value) => {
           const { y, height } = value.getBoundingClientRect();
           return y + height / 2 > top && y + height / 2 < bottom;
         });

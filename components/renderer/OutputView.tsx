@@ -22,7 +22,9 @@ function OutputContent(props: OutputViewProps): ReactElement | null {
   const motion = isPlaying ? 'playing' : 'paused';
 
   if (source.kind === 'idle') return null;
-  if (source.kind === 'testPattern') return <TestPatternView pattern={source.pattern} resolution={resolution} />;
+  if (source.kind === 'testPattern') {
+    return <TestPatternView pattern={source.pattern} resolution={resolution} scale={width / resolution.width} />;
+  }
   if (source.kind === 'media') {
     const mediaId = source.request.mediaIds[source.currentIndex];
     const media = mediaId === undefined ? undefined : playback.resolveMedia(mediaId);

@@ -34,7 +34,11 @@ const listMediaTestIds = () => screen.getAllByTestId(/^media-/, HIDDEN).map((ele
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTime(durationMs));
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  // Reanimated stops its frame loop in a timer, which must run before the fake timers are discarded.
+  advanceTime(100);
+  jest.useRealTimers();
+});
 
 test('a still program shows thumbnails and 10:08, and leaves no timer running', () => {
   const layers = [
@@ -137,4 +141,14 @@ test('text scrolls and clocks run without a React commit', () => {
   expect(itemPose).not.toEqual(initialItemPose);
   expect(handPose).not.toEqual(initialHandPose);
   expect(onRender).not.toHaveBeenCalled();
+});
+
+test('network delay in the device time does not move a clock', () => {
+  jest.setSystemTime(Date.parse('2027-01-10T10:08:00Z'));
+  let delayMs = 0;
+  render(<Sample layers={[createClockLayer()]} getWallClockMs={() => Date.now() - delayMs} />);
+  delayMs = 600;
+  advanceTime(2000);
+  const [{ rotate }] = screen.getByTestId('clock-hand-second', HIDDEN).props.jestAnimatedStyle.value.transform;
+  expect(parseFloat(rotate)).toBeCloseTo(12, 0);
 });

@@ -15,7 +15,7 @@ export interface ClockLabel {
 /** A fixed position for the digit at `digitIndex` of `getTimeDigits`. Its `text` lists the values that it can take. */
 export type DigitCell = ClockLabel & { digitIndex: number };
 
-export interface DigitalLayout {
+interface DigitalLayout {
   digitCells: DigitCell[];
   /** Colons, AM or PM, and the date. */
   labels: ClockLabel[];
@@ -77,7 +77,7 @@ function layOutTime(
   return layout;
 }
 
-/** Returns the places for the date: below the time, and beside it for a wide strip. */
+/** Returns the candidate positions of the date: below the time, and beside it for a wide strip. */
 function listDateLabels(text: string, textWidth: number, timeWidth: number): ClockLabel[] {
   const belowSize = Math.min(DATE_BELOW_SIZE_EM, timeWidth / textWidth);
   const belowY = (DIGIT_HEIGHT_EM * (1 + belowSize)) / 2 + GAP_EM;

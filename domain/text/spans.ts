@@ -20,7 +20,7 @@ export interface MeasuredSpan extends Span {
 export type MeasureSpan = (span: Span) => number;
 
 /** Every space becomes a no-break space, which no platform collapses, trims or wraps at. */
-export const SPACE = '\u00a0';
+const SPACE = '\u00a0';
 
 /** Bounds the width of one native text view. */
 const MAX_SPAN_LENGTH = 24;

@@ -5,7 +5,7 @@ import type { MeasureSpan } from './spans';
 const LEADING_EM = 0.15;
 const ALIGNMENT_RATIOS = { left: 0, center: 0.5, right: 1 };
 
-export interface TextBlock {
+interface TextBlock {
   /** The runs that are inside the frame, with the centre of their line. In em from the frame's top left corner. */
   runs: (TextRun & { centerY: number })[];
   isOverflowing: boolean;

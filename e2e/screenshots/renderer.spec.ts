@@ -37,13 +37,13 @@ function listFaceLayers(diameterPx: number, columnCount: number): Layer[] {
   return arrangeInGrid(layers, columnCount, { w: diameterPx + 4, h: diameterPx + 4 });
 }
 
-function listDigitalLayers(): Layer[] {
+function listClockFontLayers(): Layer[] {
   const layers = LAYER_FONTS.flatMap((font) =>
-    [{ showSeconds: false }, { hourFormat: '12' as const }, { showDate: true }].map((fields) =>
-      createClockLayer({ clockStyle: 'digital', font, backgroundColor, ...fields }),
+    [{ showSeconds: false }, { hourFormat: '12' as const }, { showDate: true }, { clockStyle: 'analog' as const }].map(
+      (fields) => createClockLayer({ clockStyle: 'digital', font, backgroundColor, ...fields }),
     ),
   );
-  return arrangeInGrid(layers, 3, { w: 280, h: 100 });
+  return arrangeInGrid(layers, 4, { w: 240, h: 124 });
 }
 
 const SHEETS: Record<string, Layer[]> = {
@@ -53,7 +53,7 @@ const SHEETS: Record<string, Layer[]> = {
   'faces-small': [32, 48, 80, 120].flatMap((diameterPx, index) =>
     listFaceLayers(diameterPx, 4).map((layer) => ({ ...layer, y: [0, 36, 88, 172][index] ?? 0 })),
   ),
-  digital: listDigitalLayers(),
+  'clock-fonts': listClockFontLayers(),
 };
 
 test('every path, font and clock face on a device screen', async ({ network, openDevicePage, capture }) => {
