@@ -88,7 +88,7 @@ export function getDefaultScrollGeometry(scrollPath: ScrollPath, canvas: Canvas)
   // On a wide canvas the area leaves the right side to a clock.
   const w = canvasW > canvasH ? Math.round(canvasW * 0.62) : canvasW - 2 * margin;
   const h = Math.min(canvasH - 2 * margin, Math.round(w * 1.25));
-  const fontSize = Math.max(LEGIBLE_FONT_SIZE_PX, Math.round(Math.min(w, h) / 8));
+  const fontSize = Math.max(LEGIBLE_FONT_SIZE_PX, Math.round(Math.min(w, h) / 9));
   return { frame: { ...centerFrame(canvas, w, h), x: margin }, fontSize };
 }
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAppStores } from '@/context/AppStoresContext';
-import { useEditorStore } from '@/context/EditorContext';
+import { useOptionalConnection } from '@/context/ConnectionContext';
+import { useEditorState, useEditorStore } from '@/context/EditorContext';
 import { useFormat } from '@/context/FormatContext';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
-import { useOptionalConnection } from '@/context/ConnectionContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import {
   addLayer,
@@ -42,12 +42,12 @@ export function useLayerActions(): LayerActions {
   const { createId } = useServices();
   const { uses24HourClock } = useFormat();
   const showToast = useToast();
-  const editor = useEditorStore();
+  const currentDesign = useEditorState((state) => state.history.present);
   const maxVideoLayers = useMaxVideoLayers();
-  const { editDesign, selectLayer } = editor.getState();
+  const { editDesign, selectLayer } = useEditorStore().getState();
 
   function getRefusal(type: LayerType): string | undefined {
-    const limit = findExceededLimit(editor.getState().history.present, type, maxVideoLayers);
+    const limit = findExceededLimit(currentDesign, type, maxVideoLayers);
     if (limit === 'layerCount') return t('editor.limits.layerCount', { max: MAX_LAYER_COUNT });
     return limit ? t('editor.limits.videoLayerCount', { count: maxVideoLayers ?? 0 }) : undefined;
   }

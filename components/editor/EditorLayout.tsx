@@ -33,7 +33,7 @@ export function EditorLayout(): ReactNode {
     <View className="flex-1" style={{ paddingBottom: keyboardHeight }}>
       <EditorHeader isTyping={isTyping} />
       <View
-        className={`overflow-hidden border-b border-border ${isExpanded ? 'flex-1' : ''}`}
+        className={`overflow-hidden border-b border-border bg-card ${isExpanded ? 'flex-1' : ''}`}
         onLayout={({ nativeEvent }) => setExpandedHeight(nativeEvent.layout.height)}
       >
         <EditorCanvas

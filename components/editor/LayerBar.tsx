@@ -8,10 +8,12 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetContent } from '@/components/ui/SheetContent';
+import { colors } from '@/constants/theme';
 import { useEditorState } from '@/context/EditorContext';
 import { getExcerpt } from '@/domain/editor/excerpt';
 import { useLayerActions } from '@/hooks/useLayerActions';
 import { useLayerInfo, type LayerInfo } from '@/hooks/useLayerInfo';
+import { EdgeFades } from './EdgeFades';
 import { LAYER_ICONS } from './layerIcons';
 import { LayerList } from './LayerList';
 import { LayerTypeList } from './LayerTypeList';
@@ -28,7 +30,7 @@ export function LayerBar(): ReactNode {
   const selectLayer = useEditorState((state) => state.selectLayer);
   const actions = useLayerActions();
   const { startAdding, mediaPicker } = useLayerAdder();
-  const { scrollRef, trackItem } = useRevealSelected(selectedLayerId);
+  const { scrollProps, trackItem } = useRevealSelected(selectedLayerId);
   const [openSheet, setOpenSheet] = useState<'add' | 'list' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -41,26 +43,28 @@ export function LayerBar(): ReactNode {
   return (
     <View className="flex-row items-center gap-2 py-1 pl-4 pr-1">
       <Chip icon={Plus} label={t('editor.layers.add')} onPress={() => setOpenSheet('add')} />
-      <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false} className="flex-1">
-        <View role="radiogroup" aria-label={t('editor.layers.title')} className="flex-row gap-2">
-          {infos.map((info) => (
-            <View key={info.layer.id} onLayout={trackItem(info.layer.id)}>
-              <Chip
-                icon={info.warning ? TriangleAlert : LAYER_ICONS[info.layer.type]}
-                label={getChipLabel(info)}
-                isSelected={info.layer.id === selectedLayerId}
-                onPress={() => selectLayer(info.layer.id)}
-              />
-            </View>
-          ))}
-        </View>
-      </ScrollView>
+      <View className="-mx-2 flex-1">
+        <ScrollView {...scrollProps}>
+          <View role="radiogroup" aria-label={t('editor.layers.title')} className="flex-row gap-2 pl-2 pr-4">
+            {infos.map((info) => (
+              <View key={info.layer.id} onLayout={trackItem(info.layer.id)}>
+                <Chip
+                  icon={info.warning ? TriangleAlert : LAYER_ICONS[info.layer.type]}
+                  label={getChipLabel(info)}
+                  isSelected={info.layer.id === selectedLayerId}
+                  onPress={() => selectLayer(info.layer.id)}
+                />
+              </View>
+            ))}
+          </View>
+        </ScrollView>
+        <EdgeFades color={colors.background} />
+      </View>
       <IconButton
         icon={Layers}
         label={t('editor.layers.openList')}
         isDisabled={infos.length === 0}
         onPress={() => setOpenSheet('list')}
-        className="-ml-2"
       />
 
       <Sheet isOpen={openSheet === 'add'} onClose={closeSheet}>
@@ -74,7 +78,7 @@ export function LayerBar(): ReactNode {
           />
         </SheetContent>
       </Sheet>
-      <Sheet isOpen={openSheet === 'list'} onClose={closeSheet} hasClearBackdrop>
+      <Sheet isOpen={openSheet === 'list'} onClose={closeSheet}>
         <LayerList
           infos={infos}
           selectedLayerId={selectedLayerId}

@@ -1,30 +1,46 @@
-import { useEffect, useRef, type RefObject } from 'react';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
+import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
 
-/** In points. Part of the previous item stays in view, as a sign that the row scrolls. */
-const LEADING_SPACE = 48;
-
-/** Keeps the item `selectedKey` of a horizontal scroll view in view. Each item passes `trackItem(key)` to `onLayout`. */
-export function useRevealSelected(selectedKey: string | null): {
-  scrollRef: RefObject<ScrollView | null>;
+interface RevealingRow {
+  /** For the row's `ScrollView`. */
+  scrollProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
+  /** Returns the `onLayout` of the item `key`. */
   trackItem: (key: string) => (event: LayoutChangeEvent) => void;
-} {
-  const scrollRef = useRef<ScrollView>(null);
-  const offsets = useRef(new Map<string | null, number>());
+}
 
-  useEffect(() => {
-    const offset = offsets.current.get(selectedKey);
-    if (offset !== undefined) scrollRef.current?.scrollTo({ x: Math.max(0, offset - LEADING_SPACE) });
-  }, [selectedKey]);
+/** Scrolls a horizontal row so that the item `selectedKey` is as near its centre as it can be. */
+export function useRevealSelected(selectedKey: string | null): RevealingRow {
+  const scrollRef = useRef<ScrollView>(null);
+  const rowWidth = useRef(0);
+  const itemCenters = useRef(new Map<string | null, number>());
+
+  const revealSelected = useCallback(
+    (animated: boolean) => {
+      const center = itemCenters.current.get(selectedKey);
+      if (center === undefined || rowWidth.current === 0) return;
+      scrollRef.current?.scrollTo({ x: Math.max(0, center - rowWidth.current / 2), animated });
+    },
+    [selectedKey],
+  );
+
+  useEffect(() => revealSelected(true), [revealSelected]);
 
   return {
-    scrollRef,
+    scrollProps: {
+      ref: scrollRef,
+      horizontal: true,
+      showsHorizontalScrollIndicator: false,
+      keyboardShouldPersistTaps: 'handled',
+      onLayout: ({ nativeEvent: { layout } }) => {
+        rowWidth.current = layout.width;
+        revealSelected(false);
+      },
+    },
     trackItem:
       (key) =>
       ({ nativeEvent: { layout } }) => {
-        offsets.current.set(key, layout.x);
-        if (key === selectedKey)
-          scrollRef.current?.scrollTo({ x: Math.max(0, layout.x - LEADING_SPACE), animated: false });
+        itemCenters.current.set(key, layout.x + layout.width / 2);
+        if (key === selectedKey) revealSelected(false);
       },
   };
 }

@@ -3,7 +3,9 @@ import type { Canvas } from '../layerDefaults';
 import { clampNumber } from './frame';
 
 /** Free space around the fitted canvas, in points. It keeps the handles of a full-size layer in view. */
-export const VIEWPORT_PADDING = 16;
+const VIEWPORT_PADDING = 16;
+/** A zoomed canvas pans this far past its edges, which takes a corner handle out from under a button. */
+const MAX_PAN_MARGIN = 72;
 
 const MIN_VIEWPORT_HEIGHT = 148;
 const MIN_ZOOM_RANGE = 4;
@@ -56,21 +58,23 @@ function clampZoom(zoom: number, viewport: Viewport): number {
   return clampNumber(zoom, 1, Math.max(MIN_ZOOM_RANGE, MIN_ZOOMED_SCALE / getFitScale(viewport)));
 }
 
-/** Centres a canvas that is smaller than the viewport, and stops a larger one at its edges. */
-function getOrigin(center: number, scale: number, canvasLength: number, viewportLength: number): number {
+/** Centres a canvas that is smaller than the viewport, and stops a larger one `margin` from its edges. */
+function getOrigin(centerOffset: number, canvasLength: number, viewportLength: number, margin: number): number {
   'worklet';
-  const freeLength = viewportLength - canvasLength * scale;
-  if (freeLength >= 2 * VIEWPORT_PADDING) return freeLength / 2;
-  return clampNumber(viewportLength / 2 - center * scale, freeLength - VIEWPORT_PADDING, VIEWPORT_PADDING);
+  const freeLength = viewportLength - canvasLength;
+  if (freeLength >= 2 * margin) return freeLength / 2;
+  return clampNumber(viewportLength / 2 - centerOffset, freeLength - margin, margin);
 }
 
 export function getProjection(camera: Camera, viewport: Viewport): Projection {
   'worklet';
-  const scale = getFitScale(viewport) * clampZoom(camera.zoom, viewport);
+  const zoom = clampZoom(camera.zoom, viewport);
+  const scale = getFitScale(viewport) * zoom;
+  const margin = Math.min(VIEWPORT_PADDING * zoom * zoom, MAX_PAN_MARGIN);
   return {
     scale,
-    left: getOrigin(camera.centerX, scale, viewport.canvasW, viewport.width),
-    top: getOrigin(camera.centerY, scale, viewport.canvasH, viewport.height),
+    left: getOrigin(camera.centerX * scale, viewport.canvasW * scale, viewport.width, margin),
+    top: getOrigin(camera.centerY * scale, viewport.canvasH * scale, viewport.height, margin),
   };
 }
 

@@ -8,6 +8,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
 import { useEditorState, useEditorStore } from '@/context/EditorContext';
 import { updateLayer } from '@/domain/editor/design';
 import { getFrame } from '@/domain/editor/frame';
@@ -81,6 +82,13 @@ export function EditorCanvas({ width, height, isExpanded, onToggleExpanded }: Ed
           <View aria-hidden className="pointer-events-none flex-1">
             <CanvasBorder canvas={viewport} projection={projection} />
             <CanvasStage projection={projection} restingScale={fitScale * zoom} liveDrag={liveDrag} />
+            {layers.length === 0 && (
+              <View className="flex-1 items-center justify-center">
+                <Text variant="caption" tone="muted" isTabular allowFontScaling={false}>
+                  {`${canvasW} × ${canvasH}`}
+                </Text>
+              </View>
+            )}
             {selectedLayer && <SelectionOverlay layer={selectedLayer} projection={projection} liveDrag={liveDrag} />}
             <SnapGuides projection={projection} liveDrag={liveDrag} />
           </View>

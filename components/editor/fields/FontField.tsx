@@ -17,17 +17,11 @@ interface FontFieldProps {
 
 export function FontField({ value, sample = 'Abc', isItalic, onChange }: FontFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { scrollRef, trackItem } = useRevealSelected(value);
+  const { scrollProps, trackItem } = useRevealSelected(value);
 
   return (
     <Section title={t('editor.text.font')}>
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        className="-mx-4"
-      >
+      <ScrollView {...scrollProps} className="-mx-4">
         <View role="radiogroup" aria-label={t('editor.text.font')} className="flex-row gap-1.5 px-4">
           {LAYER_FONTS.map((font) => {
             const { displayName, regularFamily, italicFamily } = layerFonts[font];

@@ -4,10 +4,10 @@ import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Slider } from '@/components/ui/Slider';
 import { useEditorState } from '@/context/EditorContext';
+import { MIN_FONT_SIZE_PX } from '@/domain/editor/fitText';
 import type { LayerOf } from '@/domain/layer';
 import { useLayerEditor } from '@/hooks/useLayerEditor';
 import { ColorField } from '../fields/ColorField';
@@ -15,9 +15,8 @@ import { FontField } from '../fields/FontField';
 import { LayerTextField } from '../fields/LayerTextField';
 import { PixelField } from '../fields/PixelField';
 import { SwitchField } from '../fields/SwitchField';
+import { OverflowNotice } from './OverflowNotice';
 import { ReducedTextNotice } from './ReducedTextNotice';
-
-const MIN_FONT_SIZE_PX = 6;
 
 const ALIGNMENTS = [
   { value: 'left', icon: TextAlignStart },
@@ -48,7 +47,7 @@ export function TextPanel({ layer }: { layer: LayerOf<'text' | 'scroll'> }): Rea
           />
         </View>
       </View>
-      {isOverflowing && <Notice tone="warning" message={t('editor.text.overflow')} />}
+      {layer.type === 'text' && isOverflowing && <OverflowNotice layer={layer} />}
       {layer.type === 'scroll' && <ReducedTextNotice layer={layer} />}
       <FontField value={layer.font} isItalic={layer.italic} onChange={(font) => setFields({ font })} />
       <SwitchField label={t('editor.text.italic')} value={layer.italic} onChange={(italic) => setFields({ italic })} />
