@@ -15,9 +15,11 @@ export function useProgramSummary({ layers, updatedAt }: ProgramContent): string
     const dayCount = differenceInCalendarDays(Date.now(), date);
     if (dayCount === 0) return t('programs.edited.today');
     if (dayCount === 1) return t('programs.edited.yesterday');
-    const datePattern = t(isThisYear(date) ? 'programs.edited.thisYearPattern' : 'programs.edited.otherYearPattern');
-    const isThisWeek = dayCount > 0 && dayCount < DAYS_PER_WEEK;
-    return t('programs.edited.onDate', { date: formatDate(date, isThisWeek ? 'EEEE' : datePattern) });
+    if (dayCount > 0 && dayCount < DAYS_PER_WEEK)
+      return t('programs.edited.onDate', { date: formatDate(date, 'EEEE') });
+    return isThisYear(date)
+      ? t('programs.edited.onDate', { date: formatDate(date, t('programs.edited.dayPattern')) })
+      : t('programs.edited.inMonth', { month: formatDate(date, t('programs.edited.monthPattern')) });
   }
 
   return `${t('programs.layerCount', { count: layers.length })} · ${describeEditDate(new Date(updatedAt))}`;

@@ -2,10 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type RefreshControlProps } from 'react-native';
+import { ScrollView, StyleSheet, View, type RefreshControlProps } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
-import { MAX_CONTENT_WIDTH } from '@/constants/theme';
 import type { DeviceFacts } from '@/domain/programs/programBadges';
 import type { StoredProgram } from '@/domain/programs/programRecord';
 import { createSearchMatcher } from '@/domain/textSearch';
@@ -15,6 +14,7 @@ import { LoadNotices } from './LoadNotices';
 import { ProgramListPlaceholder } from './ProgramListPlaceholder';
 import { ProgramMenu, type ProgramMenuItem } from './ProgramMenu';
 import { ProgramRow } from './ProgramRow';
+import { useColumnCount } from './useRowLayout';
 
 /** A shorter list needs no search field. */
 const MIN_SEARCHABLE_COUNT = 7;
@@ -30,7 +30,7 @@ interface ProgramListProps extends Partial<DeviceFacts> {
 export function ProgramList(props: ProgramListProps): ReactNode {
   const { onCreate, getDeviceMenuItems, refreshControl, notices, onScreenId = null, mediaById = null } = props;
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const columnCount = useColumnCount();
   const programs = usePrograms((state) => state.programs);
   const [searchText, setSearchText] = useState('');
   const [busyIds, setBusyIds] = useState<string[]>([]);
@@ -79,7 +79,7 @@ export function ProgramList(props: ProgramListProps): ReactNode {
               onOpenMenu={openMenu}
             />
           )}
-          numColumns={width / fontScale >= MAX_CONTENT_WIDTH ? 2 : 1}
+          numColumns={columnCount}
           // The default follows the first visible row, which would hide a program that is added above it.
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={refreshControl}

@@ -14,7 +14,7 @@ import { usePrograms } from '@/hooks/usePrograms';
 import { useProgramSummary } from '@/hooks/useProgramSummary';
 import { ProgramBadges } from './ProgramBadges';
 import { ProgramThumbnail } from './ProgramThumbnail';
-import { useThumbnailSize } from './useThumbnailSize';
+import { useRowLayout } from './useRowLayout';
 
 interface ProgramRowProps extends DeviceFacts {
   program: StoredProgram;
@@ -31,22 +31,22 @@ export const ProgramRow = memo(function ProgramRow({
   const { t } = useTranslation();
   const openEditor = useOpenEditor();
   const summary = useProgramSummary(program);
-  const thumbnailSize = useThumbnailSize();
+  const { isStacked, ...thumbnailSize } = useRowLayout(program);
   const resolution = usePrograms(({ deviceSummary }) => deviceSummary?.resolution);
   const hasDraft = useStore(useWorkspace().drafts, ({ draftsById }) => draftsById.has(program.id));
   const badges = listProgramBadges(program, { ...deviceFacts, resolution, hasDraft });
 
   return (
-    <Card testID={`program-row-${program.id}`} className="mx-1.5 mb-3 grow flex-row items-center">
+    <Card testID={`program-row-${program.id}`} className="mx-1.5 mb-3 grow">
       <Pressable
         role="button"
         onPress={() => openEditor(program.id)}
         onLongPress={() => onOpenMenu(program)}
-        className="flex-1 flex-row items-center gap-3 self-stretch py-2.5 pl-2.5 active:opacity-70"
+        className={`grow p-2.5 active:opacity-70 ${isStacked ? 'gap-2' : 'flex-row items-center gap-3'}`}
       >
         {/* The key keeps a recycled row from reusing another program's layers. */}
         <ProgramThumbnail key={program.id} program={program} {...thumbnailSize} />
-        <View className="-mr-2 flex-1">
+        <View className={`pr-6 ${isStacked ? 'pl-1' : 'flex-1'}`}>
           <Text variant="strong" numberOfLines={2}>
             {program.name}
           </Text>
@@ -56,14 +56,18 @@ export const ProgramRow = memo(function ProgramRow({
           <ProgramBadges badges={badges} canvasSize={getCanvasSize(program)} />
         </View>
       </Pressable>
-      <IconButton
-        icon={EllipsisVertical}
-        tone="secondary"
-        label={t('programs.menu.open', { name: program.name })}
-        isBusy={isBusy}
-        onPress={() => onOpenMenu(program)}
-        className="-mr-1"
-      />
+      <View
+        className="absolute -right-1 bottom-0 justify-center"
+        style={{ top: isStacked ? thumbnailSize.maxHeight : 0 }}
+      >
+        <IconButton
+          icon={EllipsisVertical}
+          tone="secondary"
+          label={t('programs.menu.open', { name: program.name })}
+          isBusy={isBusy}
+          onPress={() => onOpenMenu(program)}
+        />
+      </View>
     </Card>
   );
 });

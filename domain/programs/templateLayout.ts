@@ -4,7 +4,8 @@ import { LINE_HEIGHT_EM, SIDE_MARGIN_EM } from '../text/lineLayout';
 const STRIP_ASPECT_RATIO = 3.5;
 /** Below this size a canvas has room for two layers at most. */
 const TINY_SIDE_PX = 128;
-const FULL_WIDTH_PATTERN = /[\u2e80-\ud7ff]/g;
+const WIDE_GLYPH_PATTERN = /[%\u2e80-\ud7ff]/g;
+const WIDE_GLYPH_WIDTH_EM = 1.05;
 
 export type CanvasShape = 'strip' | 'tiny' | 'portrait' | 'landscape';
 
@@ -43,11 +44,14 @@ export function centerSquare(frame: Frame): Frame {
   return centerInFrame(frame, side, side);
 }
 
-/** The largest font size at which `lines` fit `frame`, for a font whose letters average `glyphWidthEm`. */
+/** For a font whose letters average `glyphWidthEm`. Templates are laid out before any glyph is measured. */
+export function estimateWidthEm(text: string, glyphWidthEm: number): number {
+  const wideCount = text.match(WIDE_GLYPH_PATTERN)?.length ?? 0;
+  return wideCount * WIDE_GLYPH_WIDTH_EM + (text.length - wideCount) * glyphWidthEm;
+}
+
+/** The largest font size at which `lines` fit `frame`. */
 export function fitFontSize({ w, h }: Frame, lines: string[], glyphWidthEm: number): number {
-  const lineWidthsEm = lines.map((line) => {
-    const fullWidthCount = line.match(FULL_WIDTH_PATTERN)?.length ?? 0;
-    return fullWidthCount * 1.1 + (line.length - fullWidthCount) * glyphWidthEm + 2 * SIDE_MARGIN_EM;
-  });
-  return Math.max(1, Math.floor(Math.min(w / Math.max(...lineWidthsEm), h / (lines.length * LINE_HEIGHT_EM))));
+  const widthEm = Math.max(...lines.map((line) => estimateWidthEm(line, glyphWidthEm))) + 2 * SIDE_MARGIN_EM;
+  return Math.max(1, Math.floor(Math.min(w / widthEm, h / (lines.length * LINE_HEIGHT_EM))));
 }

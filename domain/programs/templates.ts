@@ -85,7 +85,7 @@ const offer: Template = ({ frame, shape, getText, createHeadline }) => {
   ];
 };
 
-const open: Template = ({ frame, shape, getText, createHeadline, createScroll }) => {
+const open: Template = ({ frame, shape, getText, createHeadline, createScroll, createBorder }) => {
   const createSign = (signFrame: Frame): Layer =>
     createHeadline(signFrame, getText('open'), { font: 'barlow-condensed', color: '#f472b6' });
   const color = '#67e8f9';
@@ -95,10 +95,8 @@ const open: Template = ({ frame, shape, getText, createHeadline, createScroll })
       shape === 'strip' ? splitColumns(frame, Math.min(frame.h * 4, frame.w / 2)) : splitRows(frame, frame.h * 0.62);
     return [createSign(signFrame), createScroll(tickerFrame, getText('openDetail'), { color })];
   }
-  const fontSize = Math.round(Math.min(frame.w, frame.h) * 0.11);
-  const scrollPath = shape === 'portrait' ? 'rectangle' : 'ellipse';
   return [
-    createScroll(frame, getText('openDetail'), { color, fontSize, scrollPath }),
+    createBorder(frame, getText('openDetail'), color),
     createSign(centerInFrame(frame, frame.w * 0.62, frame.h * 0.56)),
   ];
 };

@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { MAX_PROGRAM_COUNT } from '@/domain/limits';
 import { programContentSchema, type ProgramContent } from '@/domain/program';
 import { getUniqueName } from '@/domain/programs/programName';
-import { createRecord } from '@/domain/programs/programRecord';
+import { createRecord, type ProgramRecord } from '@/domain/programs/programRecord';
 import { applyConflictChoice, applyEdit, type ConflictChoice } from '@/domain/programs/syncRules';
 import type { RecordTable } from './recordTable';
 
@@ -34,12 +34,15 @@ export function createProgramEdits(table: RecordTable, createId: () => string): 
     table.update(programId, (record) => applyEdit(record, programContentSchema.parse(transform(record.content))));
 
   /** Reuses the copy of an earlier attempt that failed after its first write. */
-  async function storeConflictCopy(content: ProgramContent): Promise<string> {
-    const programs = [...table.records.values()].map((record) => record.content);
-    const existingCopy = programs.find(
-      ({ id, name, ...fields }) => id !== content.id && isEqual({ ...content, ...fields }, content),
+  async function storeConflictCopy({ content, deviceContent }: ProgramRecord): Promise<string> {
+    const otherPrograms = [...table.records.values()]
+      .map((record) => record.content)
+      .filter(({ id }) => id !== content.id);
+    const existingCopy = otherPrograms.find((other) =>
+      isEqual({ ...other, id: content.id, name: content.name }, content),
     );
-    const copy = existingCopy ?? { ...content, id: createId(), name: getUniqueName(content.name, programs) };
+    const name = getUniqueName(content.name, [...otherPrograms, deviceContent ?? content]);
+    const copy = existingCopy ?? { ...content, id: createId(), name };
     await table.upsert(copy.id, (record) => record ?? createRecord(copy));
     return copy.id;
   }
@@ -63,7 +66,7 @@ export function createProgramEdits(table: RecordTable, createId: () => string): 
       await table.load();
       const record = table.records.get(programId);
       if (!record?.hasConflict) return null;
-      const copyId = choice === 'both' ? await storeConflictCopy(record.content) : null;
+      const copyId = choice === 'both' ? await storeConflictCopy(record) : null;
       // The choice does not cover an edit that was saved after it.
       await table.update(programId, (latest) =>
         latest.content === record.content ? applyConflictChoice(latest, choice) : latest,
