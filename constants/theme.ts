@@ -1,5 +1,5 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 import tokens from './tokens.json';
 
 export const { colors, radii, fonts } = tokens;
@@ -20,34 +20,9 @@ export const navigationTheme: Theme = {
   },
 };
 
+// Paper's Babel plugin cannot map MD3DarkTheme, and importing it would bundle all of Paper with its icon font.
 export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
-  fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: 'normal' } }),
-  colors: {
-    ...MD3DarkTheme.colors,
-    primary: colors.link,
-    onPrimary: colors.background,
-    primaryContainer: colors.primary,
-    onPrimaryContainer: colors.foreground,
-    secondaryContainer: colors.primary,
-    onSecondaryContainer: colors.foreground,
-    tertiaryContainer: colors.primary,
-    onTertiaryContainer: colors.foreground,
-    background: colors.background,
-    onBackground: colors.foreground,
-    surface: colors.card,
-    onSurface: colors.foreground,
-    surfaceVariant: colors.raised,
-    onSurfaceVariant: colors.secondary,
-    outline: colors.outline,
-    error: colors.error,
-    elevation: {
-      level0: 'transparent',
-      level1: colors.card,
-      level2: colors.card,
-      level3: colors.surface,
-      level4: colors.surface,
-      level5: colors.raised,
-    },
-  },
+  ...DefaultTheme,
+  dark: true,
+  colors: { ...DefaultTheme.colors, primary: colors.link, outlineVariant: colors.border },
 };
