@@ -14,16 +14,14 @@ import { DeviceRow } from './DeviceRow';
 import { NearbyHeader } from './NearbyHeader';
 import { NoDevicesPage } from './NoDevicesPage';
 import { RecentDeviceMenu } from './RecentDeviceMenu';
-import { useDeviceSections } from './useDeviceSections';
-import { useNearbyStatus } from './useNearbyStatus';
+import { useListSnapshot } from './useListSnapshot';
 
-const MAX_UNSEARCHABLE_COUNT = 8;
+const SEARCH_THRESHOLD_COUNT = 8;
 
 export function DeviceList(): ReactNode {
   const { t } = useTranslation();
   const { signIn, recentDevices, connectToDevice } = useAppStores().connect;
-  const { sections, touchHandlers } = useDeviceSections();
-  const status = useNearbyStatus();
+  const { sections, status, touchHandlers } = useListSnapshot();
   const rememberedDevices = useStore(recentDevices, (state) => state.devices);
   const connectingId = useStore(signIn, ({ isBusy, request }) => (isBusy ? getRequestedId(request) : undefined));
   const [query, setQuery] = useState('');
@@ -32,7 +30,7 @@ export function DeviceList(): ReactNode {
   const deviceCount = sections.nearby.length + sections.recent.length;
   if (deviceCount === 0 && status !== 'searching') return <NoDevicesPage problem={status} />;
 
-  const isSearchable = deviceCount > MAX_UNSEARCHABLE_COUNT || query !== '';
+  const isSearchable = deviceCount > SEARCH_THRESHOLD_COUNT || query !== '';
   const { nearby, recent } = filterDevices(sections, query);
   const listSections = [
     { key: 'nearby', data: nearby },

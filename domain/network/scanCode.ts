@@ -8,7 +8,9 @@ const MAX_SSID_BYTES = 32;
 /** An open network, or a WPA passphrase. */
 const WIFI_PASSWORD_PATTERN = /^([\x20-\x7e]{8,63})?$/;
 
-const addressFields = { ip: z.string(), port: portSchema.nullish() };
+/** Label makers and spreadsheets write every field as text. */
+const portTextSchema = z.string().regex(/^\d+$/).transform(Number).pipe(portSchema);
+const addressFields = { ip: z.string(), port: z.union([portSchema, portTextSchema]).nullish() };
 const codeSchema = z.discriminatedUnion('t', [
   z.object({ t: z.literal('lan'), id: z.string().min(1), ...addressFields }),
   z.object({

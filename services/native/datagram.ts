@@ -9,8 +9,9 @@ export const nativeDatagram: DatagramService = {
 
       function close(): void {
         // The library emits an error for a second close.
-        if (isOpen) socket.close();
+        if (!isOpen) return;
         isOpen = false;
+        socket.close();
       }
 
       function send(text: string, ip: string, port: number): Promise<void> {
