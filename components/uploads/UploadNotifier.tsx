@@ -19,16 +19,11 @@ export function UploadNotifier(): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
   const getErrorMessage = useUploadErrorMessage();
-  const { media, signal } = useConnection();
+  const { signal } = useConnection();
   const { uploads } = useWorkspace();
   const { playItem } = useQuickPlay();
   const pathname = usePathname();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function playUpload(mediaId: string): void {
-    const item = media.getState().itemsById.get(mediaId);
-    if (item) playItem(item);
-  }
 
   function describeResults(results: Upload[]): ToastRequest {
     const { doneCount, failedCount } = summarizeQueue(results);
@@ -50,5 +45,5 @@ export function UploadNotifier(): ReactNode {
   });
   useEffect(() => watchOutcomes(uploads, (results) => announceResults(results)), [uploads]);
 
-  return <UploadQueueSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} onPlay={playUpload} />;
+  return <UploadQueueSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} onPlay={playItem} />;
 }

@@ -5,13 +5,8 @@ export type UploadRefusal =
   | { reason: 'unsupportedCodec'; codec: string }
   | { reason: 'storageFull'; neededBytes: number };
 
-/** These depend on the state of the phone or the device; the others follow from the file's content. */
-const RETRYABLE_REASONS: UploadRefusal['reason'][] = [
-  'unreadable',
-  'undecodableImage',
-  'undecodableHeic',
-  'storageFull',
-];
+/** These depend on free memory or storage; for the other reasons a second attempt has the same result. */
+const RETRYABLE_REASONS: UploadRefusal['reason'][] = ['undecodableImage', 'storageFull'];
 
 /** The app refuses to send a file. */
 export class UploadRefusedError extends Error {

@@ -20,7 +20,7 @@ test('one upload', async ({ page, t, network, capture }) => {
   await page.getByRole('button', { name: t('media.upload'), exact: true }).click();
   await capture('uploads-picking');
 
-  device.dropUploadAt(0.6);
+  device.loseReply({ path: /\/chunks$/ });
   const releaseStatus = device.holdReplies({ path: '/status' });
   const releaseCompletion = device.holdReplies({ path: /\/complete$/ });
   await (await fileChooser).setFiles(video);
