@@ -1,9 +1,18 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { SHOP_WINDOW_ID } from '@/dev/fake-device/profiles';
 import { expect, test } from './support/fixtures';
 import { pickTime } from './support/pickTime';
 
+const SHEET_HANDLE_HEIGHT = 20;
+
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last();
+
+const getRect = (locator: Locator) => locator.evaluate((element): DOMRect => element.getBoundingClientRect().toJSON());
+
+async function tapTime(page: Page, day: number, hour: number) {
+  const column = page.getByTestId(`schedule-column-${day}`);
+  await column.tap({ position: { x: 20, y: ((await getRect(column)).height * hour) / 24 } });
+}
 
 async function addMondaySlot(page: Page) {
   await page.getByRole('button', { name: /^Monday, / }).click();
@@ -36,9 +45,9 @@ for (const viewport of [
       );
       await expect(page.getByTestId('schedule-draft')).toBeInViewport({ ratio: 1 });
       await expect(async () => {
-        const draftBox = await page.getByTestId('schedule-draft').boundingBox();
-        const sheetBox = await page.getByRole('dialog', { name: 'Add slot' }).boundingBox();
-        expect(draftBox!.y + draftBox!.height).toBeLessThan(sheetBox!.y - 20);
+        const draftRect = await getRect(page.getByTestId('schedule-draft'));
+        const sheetRect = await getRect(page.getByRole('dialog', { name: 'Add slot' }));
+        expect(draftRect.bottom).toBeLessThan(sheetRect.top - SHEET_HANDLE_HEIGHT);
       }).toPass({ timeout: 20_000 });
     });
   });
@@ -68,10 +77,7 @@ test('acceptance 8: after a send, the box plays the program of the slot that its
 });
 
 test('a tap on an empty time starts a slot on that day and time', async ({ page }) => {
-  const column = page.getByTestId('schedule-column-2');
-  const { height } = (await column.boundingBox())!;
-
-  await column.tap({ position: { x: 20, y: (height * 17.75) / 24 } });
+  await tapTime(page, 2, 17.75);
 
   await expect(page.getByRole('checkbox', { name: 'Tuesday' })).toBeChecked();
   await expect(getButton(page, 'Start, 17:30')).toBeVisible();
@@ -94,10 +100,8 @@ test('a tap on a short slot opens its day, where it can be edited', async ({ pag
   const slot = { id: 'short', days: [4], start: '15:00', end: '15:20', programId: 'happy-hour' };
   await device.createClient().saveSchedule([slot], device.getStatus().revisions.schedule);
   await expect(page.getByTestId('schedule-short-slots')).toBeVisible();
-  const column = page.getByTestId('schedule-column-4');
-  const { height } = (await column.boundingBox())!;
 
-  await column.tap({ position: { x: 20, y: (height * 15.17) / 24 } });
+  await tapTime(page, 4, 15.17);
   await getButton(page, 'Happy hour, Thursday 15:00 to 15:20').click();
 
   await expect(getButton(page, 'End, 15:20')).toBeVisible();

@@ -42,7 +42,7 @@ function listLostMediaNames(
 export function useRestoreDevice(): DeviceRestore {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const { device, media, signal } = useConnection();
+  const { device, media, status, signal } = useConnection();
   const showDialog = useDialog();
   const showToast = useToast();
   const { confirmDeviceClock } = useClockSync();
@@ -74,6 +74,7 @@ export function useRestoreDevice(): DeviceRestore {
   }
 
   async function restoreAll(): Promise<void> {
+    await status.getState().refresh();
     await workspace.schedule.getState().reload();
     const { isRestorePending } = workspace.schedule.getState();
     if (isRestorePending && !(await confirmDeviceClock())) return;

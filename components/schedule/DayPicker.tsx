@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { useFormat } from '@/context/FormatContext';
 import { WEEK_DAYS } from '@/domain/schedule/weekLayout';
 import { Chip } from '../ui/Chip';
@@ -42,7 +42,12 @@ export function DayPicker({ days, onChange }: { days: number[]; onChange: (days:
           );
         })}
       </View>
-      <View className="flex-row flex-wrap gap-x-1.5 pt-1">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="-mx-4"
+        contentContainerClassName="gap-1.5 px-4 pt-1"
+      >
         {PRESETS.map((preset) => (
           <Chip
             key={preset.key}
@@ -51,7 +56,7 @@ export function DayPicker({ days, onChange }: { days: number[]; onChange: (days:
             onPress={() => onChange([...preset.days])}
           />
         ))}
-      </View>
+      </ScrollView>
     </View>
   );
 }

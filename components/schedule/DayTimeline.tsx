@@ -63,6 +63,9 @@ export function DayTimeline(props: DayTimelineProps): ReactNode {
   );
   const initialMinute = focusMinute ?? rows.find((row) => row.slots.length > 0)?.startMinute ?? DEFAULT_FOCUS_MINUTE;
 
+  const findRow = (event: { start: string }): DayRow | undefined =>
+    rows[events.findIndex(({ start }) => start === event.start)];
+
   function openRow({ startMinute, slots: rowSlots }: DayRow): void {
     const [firstSlot, secondSlot] = rowSlots;
     if (secondSlot) setOfferedSlots(rowSlots);
@@ -80,11 +83,11 @@ export function DayTimeline(props: DayTimelineProps): ReactNode {
         theme={THEME}
         initialTime={{ hour: 0, minutes: initialMinute }}
         renderEvent={(event) => {
-          const row = rows[events.findIndex(({ start }) => start === event.start)];
+          const row = findRow(event);
           return <>{row && <DayRowView row={row} day={day} width={width} getProgramLabel={getProgramLabel} />}</>;
         }}
         onEventPress={(event) => {
-          const row = rows[events.findIndex(({ start }) => start === event.start)];
+          const row = findRow(event);
           if (row) openRow(row);
         }}
       />

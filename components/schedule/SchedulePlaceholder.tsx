@@ -1,14 +1,14 @@
-import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { WEEK_DAYS } from '@/domain/schedule/weekLayout';
 import { useAction } from '@/hooks/useAction';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { NewProgramSheet } from '../programs/NewProgramSheet';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
@@ -47,6 +47,7 @@ export function ScheduleLoadError({ error }: { error: unknown }): ReactNode {
 
 export function NoProgramsState(): ReactNode {
   const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <ScrollView contentContainerClassName="grow">
@@ -55,8 +56,9 @@ export function NoProgramsState(): ReactNode {
         title={t('schedule.noPrograms.title')}
         message={t('schedule.noPrograms.message')}
       >
-        <Button icon={Plus} label={t('schedule.noPrograms.action')} onPress={() => router.navigate('/programs')} />
+        <Button icon={Plus} label={t('schedule.noPrograms.action')} onPress={() => setIsSheetOpen(true)} />
       </EmptyState>
+      <NewProgramSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </ScrollView>
   );
 }

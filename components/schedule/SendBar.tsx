@@ -52,9 +52,9 @@ export function SendBar(): ReactNode {
     <View className="gap-1.5 border-t border-border bg-card px-4 py-2">
       <BetweenSlotsLine />
       <View className="flex-row items-center">
-        <View aria-live="polite" className="flex-1 flex-row items-center gap-3 pl-[3px]">
+        <View aria-live="polite" className="flex-1 flex-row items-center gap-[9px] pl-[3px] pr-1">
           <StatusDot tone={hasUnsentChanges ? 'warning' : 'success'} />
-          <Text variant="detailStrong" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} className="-ml-[3px] flex-1">
+          <Text variant="detailStrong" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} className="flex-1">
             {t(hasUnsentChanges ? 'schedule.unsent' : 'schedule.upToDate')}
           </Text>
         </View>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,8 +29,12 @@ export function WeekGrid(props: WeekGridProps): ReactNode {
 
   const firstHour = getFirstHour(slots, DEFAULT_FIRST_HOUR);
   const hourHeight = Math.max(MIN_HOUR_HEIGHT, (windowHeight - top - bottom - CHROME_HEIGHT) / (24 - firstHour));
-  const focusMinute = draft && getDraftFocusMinute(draft);
-  const topHour = focusMinute === null ? firstHour : Math.max(0, focusMinute / 60 - FOCUS_MARGIN_HOURS);
+
+  // The focus outlasts the form, so that a slot stays in view after it is saved.
+  const [focusMinute, setFocusMinute] = useState(0);
+  const draftMinute = draft && getDraftFocusMinute(draft);
+  if (draftMinute !== null && draftMinute !== focusMinute) setFocusMinute(draftMinute);
+  const topHour = Math.max(draft ? 0 : firstHour, focusMinute / 60 - FOCUS_MARGIN_HOURS);
   const scrollOffset = topHour * hourHeight;
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import type { ScheduleSlot } from '../slot';
 import { MINUTES_PER_DAY, toMinuteOfDay } from '../timeOfDay';
 
-/** A span of the day view. It holds no slot when it is free time, and several when they are too short to part. */
+/** A span of the day view. It holds no slot when it is free time, and several when they are too short for a row each. */
 export interface DayRow {
   startMinute: number;
   endMinute: number;
