@@ -10,6 +10,7 @@ interface ProgramThumbnailProps {
 }
 
 const BORDER_WIDTH = 1;
+const MAX_CORNER_RADIUS = 8;
 
 /** A still picture of `program` at its own aspect ratio, centred in a `width` × `maxHeight` frame. */
 export const ProgramThumbnail = memo(function ProgramThumbnail({
@@ -24,8 +25,8 @@ export const ProgramThumbnail = memo(function ProgramThumbnail({
   return (
     <View
       aria-hidden
-      className="items-center justify-center overflow-hidden rounded-lg border border-border bg-surface"
-      style={{ width, height: maxHeight }}
+      className="items-center justify-center overflow-hidden border border-border bg-surface"
+      style={{ width, height: maxHeight, borderRadius: Math.min(maxHeight / 6, MAX_CORNER_RADIUS) }}
     >
       <ProgramView program={program} width={pictureWidth} motion="still" resolveMedia={resolveMedia} />
     </View>

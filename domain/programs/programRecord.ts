@@ -20,14 +20,12 @@ export const programRecordSchema = z.object({
   hasConflict: z.boolean(),
   /** The program was on the device before a factory reset. */
   isRestorable: z.boolean(),
-  /** How many times the device's version has replaced `content`. */
-  pullCount: z.int().nonnegative(),
   /** The output resolution at the last send. */
   sentResolution: resolutionSchema.nullable(),
 });
 export type ProgramRecord = z.infer<typeof programRecordSchema>;
 
-export interface StoredProgram extends Program, Pick<ProgramRecord, 'hasConflict' | 'isRestorable' | 'pullCount'> {
+export interface StoredProgram extends Program, Pick<ProgramRecord, 'hasConflict' | 'isRestorable'> {
   /** False for a program that is `dirty` only because its canvas differs from the output. */
   hasUnsentEdits: boolean;
   /** The device has the program, or may have it after an unconfirmed send. */
@@ -44,7 +42,6 @@ export function createRecord(content: ProgramContent): ProgramRecord {
     unconfirmedContent: null,
     hasConflict: false,
     isRestorable: false,
-    pullCount: 0,
     sentResolution: null,
   };
 }
@@ -74,7 +71,7 @@ export function toStoredProgram(
   deviceId: string | null,
   resolution: Resolution | null,
 ): StoredProgram {
-  const { content, deviceVersion, deviceContent, hasConflict, isRestorable, pullCount } = record;
+  const { content, deviceVersion, deviceContent, hasConflict, isRestorable } = record;
   return {
     ...content,
     deviceId,
@@ -84,6 +81,5 @@ export function toStoredProgram(
     deviceContent: deviceVersion && deviceContent,
     hasConflict,
     isRestorable,
-    pullCount,
   };
 }

@@ -4,11 +4,8 @@ import { createRecord, hasUnsentEdits, type DeviceVersion, type ProgramRecord } 
 
 export type ConflictChoice = 'phone' | 'device' | 'both';
 
-/**
- * The operator saved `content`. A `basePullCount` behind the record's means that another phone's version arrived
- * while `content` was being edited, which is a conflict.
- */
-export function applyEdit(record: ProgramRecord, content: ProgramContent, basePullCount?: number): ProgramRecord {
+/** The operator saved `content`. */
+export function applyEdit(record: ProgramRecord, content: ProgramContent): ProgramRecord {
   if (record.deviceVersion === null) return { ...record, content };
 
   const deviceContent = record.deviceContent ?? record.content;
@@ -16,8 +13,7 @@ export function applyEdit(record: ProgramRecord, content: ProgramContent, basePu
   if (isEqual(content, deviceContent) && record.unconfirmedContent === null) {
     return { ...record, content, deviceContent: null, hasConflict: false };
   }
-  const isBaseOutdated = basePullCount !== undefined && basePullCount < record.pullCount;
-  return { ...record, content, deviceContent, hasConflict: record.hasConflict || isBaseOutdated };
+  return { ...record, content, deviceContent };
 }
 
 /** The device holds `deviceContent` at `deviceVersion`. */
@@ -31,7 +27,7 @@ export function applyDeviceContent(
   const linkedRecord = { ...record, deviceVersion, unconfirmedContent: null, isRestorable: false };
   if (isEqual(deviceContent, record.content)) return { ...linkedRecord, deviceContent: null, hasConflict: false };
   if (isEqual(deviceContent, record.unconfirmedContent)) return { ...linkedRecord, deviceContent };
-  if (!hasUnsentEdits(record)) return { ...linkedRecord, content: deviceContent, pullCount: record.pullCount + 1 };
+  if (!hasUnsentEdits(record)) return { ...linkedRecord, content: deviceContent };
 
   const hasConflict = record.hasConflict || !isEqual(deviceContent, record.deviceContent);
   return { ...linkedRecord, deviceContent, hasConflict };
@@ -53,18 +49,12 @@ export function applyAbsence(record: ProgramRecord, storageId: string, hasDraft:
     return { ...applyStorageId(record, storageId), unconfirmedContent: null };
   }
   if (!hasUnsentEdits(record) && !hasDraft) return null;
-  return { ...createRecord(record.content), pullCount: record.pullCount };
+  return createRecord(record.content);
 }
 
 /** Ends a conflict. For `both`, the caller first stores `content` as a new program. */
 export function applyConflictChoice(record: ProgramRecord, choice: ConflictChoice): ProgramRecord {
   if (!record.hasConflict || record.deviceContent === null) return record;
   if (choice === 'phone') return { ...record, hasConflict: false };
-  return {
-    ...record,
-    content: record.deviceContent,
-    deviceContent: null,
-    hasConflict: false,
-    pullCount: record.pullCount + 1,
-  };
+  return { ...record, content: record.deviceContent, deviceContent: null, hasConflict: false };
 }

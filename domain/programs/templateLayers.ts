@@ -47,9 +47,12 @@ export function createTemplateLayers(canvas: Canvas): TemplateLayers {
     },
     createBorder: (frame, text, color) => {
       const fontSize = Math.round(Math.min(frame.w, frame.h) * BORDER_FONT_RATIO);
+      const phrase = `${text} ·`;
       const perimeterEm = (2 * (frame.w + frame.h)) / fontSize;
-      const repeatCount = Math.round(perimeterEm / estimateWidthEm(text, GLYPH_WIDTHS_EM['barlow-condensed']));
-      const repeatedText = Array.from({ length: Math.min(repeatCount, MAX_BORDER_REPEAT_COUNT) }, () => text).join(' ');
+      const repeatCount = Math.round(perimeterEm / estimateWidthEm(phrase, GLYPH_WIDTHS_EM['barlow-condensed']));
+      const repeatedText = Array.from({ length: Math.min(repeatCount, MAX_BORDER_REPEAT_COUNT) }, () => phrase).join(
+        ' ',
+      );
       return createScroll(frame, repeatedText, {
         color,
         fontSize,

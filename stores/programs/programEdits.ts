@@ -11,11 +11,8 @@ type ProgramInput = Omit<ProgramContent, 'updatedAt'>;
 
 /** Changes to the phone's copies. Each resolves once it is stored, and none sends anything. */
 export interface ProgramEdits {
-  /**
-   * Creates or replaces a program and sets its `updatedAt`. `basePullCount` is the program's `pullCount` when the
-   * edit began: with it, a version from another phone that arrived meanwhile becomes a conflict.
-   */
-  saveProgram: (program: ProgramInput, basePullCount?: number) => Promise<void>;
+  /** Creates or replaces a program and sets its `updatedAt`. */
+  saveProgram: (program: ProgramInput) => Promise<void>;
   renameProgram: (programId: string, name: string) => Promise<void>;
   /** Applies `transform` to the latest content, and leaves `updatedAt` to it. */
   transformProgram: (programId: string, transform: ContentTransform) => Promise<void>;
@@ -48,9 +45,9 @@ export function createProgramEdits(table: RecordTable, createId: () => string): 
   }
 
   return {
-    saveProgram: (program, basePullCount) =>
+    saveProgram: (program) =>
       table.upsert(program.id, (record) => {
-        if (record) return applyEdit(record, toContent(program, record.content), basePullCount);
+        if (record) return applyEdit(record, toContent(program, record.content));
         if (table.records.size >= MAX_PROGRAM_COUNT) {
           throw new RangeError(`program count ${table.records.size} is at the limit ${MAX_PROGRAM_COUNT}`);
         }

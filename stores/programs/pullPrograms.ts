@@ -49,12 +49,12 @@ export async function pullPrograms(context: SyncContext, onProgress: (pendingCou
   const listedIds = new Set(entries.map(({ id }) => id));
   const absentRecords = [...recordsBeforeList].filter(([id, record]) => isOnDevice(record) && !listedIds.has(id));
   await runInBatches(absentRecords, ([programId, record]) =>
-    runExclusive(programId, () =>
+    runExclusive(programId, async () => {
+      const latestRecord = table.records.get(programId);
+      if (latestRecord === record) await storeAbsence(context, programId, storageId);
       // A record that changed meanwhile may have been sent after the list was read.
-      table.records.get(programId) === record
-        ? storeAbsence(context, programId, storageId)
-        : pullProgram(context, client, programId),
-    ),
+      else if (latestRecord && isOnDevice(latestRecord)) await pullProgram(context, client, programId);
+    }),
   );
   await storeStorageId(context, storageId);
 
