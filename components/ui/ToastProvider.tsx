@@ -29,17 +29,24 @@ function ToastCard({
     <View className="items-center px-3">
       <View
         role="status"
-        className="min-h-14 w-full max-w-[520px] flex-row items-center gap-3 rounded-card border border-outline bg-surface py-2.5 pl-4 pr-2"
+        className="min-h-14 w-full max-w-[520px] flex-row flex-wrap content-center items-center justify-end rounded-card border border-outline bg-surface py-1 pl-4 pr-2"
       >
-        <Icon {...TONE_ICONS[tone]} size={22} />
         {/* A toast covers the header, so a tap clears it. */}
-        <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} className="flex-1 justify-center self-stretch">
-          <Text variant="strong">{title}</Text>
-          {description !== undefined && (
-            <Text variant="detail" tone="secondary" numberOfLines={5}>
-              {description}
-            </Text>
-          )}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onDismiss}
+          className="min-w-[70%] flex-1 flex-row items-center gap-3 py-1.5 pr-2"
+        >
+          <Icon {...TONE_ICONS[tone]} size={22} />
+          <View className="flex-1">
+            <Text variant="strong">{title}</Text>
+            {description !== undefined && (
+              <Text variant="detail" tone="secondary" numberOfLines={5}>
+                {description}
+              </Text>
+            )}
+          </View>
         </Pressable>
         {action && (
           <Button
