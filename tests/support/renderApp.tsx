@@ -6,6 +6,8 @@ import type { FakeNetwork } from '@/dev/fake-device/fakeNetwork';
 import { createNodeServices } from '@/dev/services/node/createNodeServices';
 
 const routeContext = requireContext(path.resolve(__dirname, '../../app'), true, /\.tsx$/);
+// Transforming the app is slow on a cold cache, so it happens here and not within the first test's timeout.
+routeContext.keys().forEach(routeContext);
 
 /** Renders the real app on fake services. Pass the `services` of an earlier render to model a restart. */
 export async function renderApp(network: FakeNetwork, services = createNodeServices(network)) {
