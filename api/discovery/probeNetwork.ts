@@ -7,8 +7,8 @@ import type { RateLimiter } from './rateLimiter';
 export const PROBE_INTERVAL_MS = 3000;
 /** Seven probes in the first 1.5 s find a device 99 times in 100 when half of the round trips fail. */
 const BURST_DELAYS_MS = [100, 150, 250, 300, 300, 400];
-/** The early repeats cover lost datagrams and the time that the local-network prompt of iOS is open. */
-const EARLY_SWEEP_DELAYS_MS = [500, 2000, 4000, 8000];
+/** Five sweeps of a /24 in 4 s cover lost datagrams; the next ones cover the local-network prompt of iOS. */
+const EARLY_SWEEP_DELAYS_MS = [0, 250, 500, 500, 2000, 4000, 8000];
 const SWEEP_INTERVAL_MS = 15_000;
 const SILENT_PROBE_INTERVAL_MS = 500;
 

@@ -10,7 +10,7 @@ import type { RecentDevicesStore } from './recentDevicesStore';
 
 /** The replies to one probe are published together: one render, in name order. */
 const PUBLISH_DELAY_MS = 30;
-/** Covers the opening burst and two sweeps of a /24. */
+/** Covers the opening burst and three sweeps of a /24. */
 const INITIAL_SEARCH_MS = 2500;
 const MAX_RECENT_PROBE_COUNT = 16;
 

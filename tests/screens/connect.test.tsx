@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BAR_TICKER, LOBBY_WALL } from '@/dev/fake-device/profiles';
 import { createNodeServices } from '@/dev/services/node/createNodeServices';
 import { createReply, createSimulatedNetwork } from '@/dev/services/node/simulatedNetwork';
@@ -71,14 +71,16 @@ test('rows that change while the list is touched stay as they are until the fing
   expect(await screen.findByTestId('device-row-SN4')).toBeOnTheScreen();
 });
 
-test('opening the scanner closes every discovery socket', async () => {
+test('discovery has no socket while the scanner is open, and resumes when it closes', async () => {
   const { network } = await renderOnSimulatedNetwork({ replies: [createReply(3)] });
   await screen.findByTestId('device-row-SN3');
 
   await pressButton('Scan');
   await screen.findByTestId('scanner-view');
-
   expect(network.countOpenSockets()).toBe(0);
+  await pressButton('Close');
+
+  await waitFor(() => expect(network.countOpenSockets()).toBeGreaterThan(0));
 });
 
 test('a blocked camera starts once it has been allowed in the settings', async () => {
@@ -92,6 +94,7 @@ test('a blocked camera starts once it has been allowed in the settings', async (
   await act(async () => lifecycle.setForeground(true));
 
   expect(await screen.findByTestId('scanner-view')).toBeOnTheScreen();
+  await pressButton('Close');
 });
 
 test('a hotspot code with permission refused shows the SSID and password to join manually', async () => {
