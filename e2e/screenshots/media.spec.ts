@@ -72,7 +72,7 @@ test('loading, error and empty', async ({ page, network, connectToDevice, openTa
   await expect(page.getByText(t('media.empty.all'))).toBeVisible();
   await capture('media-empty');
 
-  device.replyMalformed({ method: 'GET', path: '/media', count: Infinity });
+  device.replyWithCode(99, 'Storage is busy', { method: 'GET', path: '/media', count: Infinity });
   await connectToDevice(BAR_TICKER.id);
   await openTab('media');
   await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();

@@ -71,7 +71,7 @@ test('a stale reload does not remove a newer upload', async () => {
 test('a stale reload does not restore a deleted item', async () => {
   const { media, listIds } = await connectAndLoad();
   const finishReload = await startStaleReload(media.getState().reload);
-  getDevice().replyMalformed({ ...LIST_REQUEST, count: Infinity });
+  getDevice().replyWithCode(99, 'Storage is busy', { ...LIST_REQUEST, count: Infinity });
 
   await media.getState().deleteItem('open');
   await finishReload();
@@ -115,7 +115,7 @@ test('deleting an item of the playing list updates the playback status at once',
 });
 
 test('a failed first load is recorded, and repeated until it succeeds', async () => {
-  getDevice().replyMalformed({ ...LIST_REQUEST, count: Infinity });
+  getDevice().replyWithCode(99, 'Storage is busy', { ...LIST_REQUEST, count: Infinity });
   const { media, listIds } = await connect();
   await waitUntil(() => expect(media.getState().loadError).toBeInstanceOf(Error));
 
