@@ -20,7 +20,7 @@ export interface FileService {
   deleteFile: (uri: string) => Promise<void>;
 }
 
-export interface EncodeOptions {
+interface EncodeOptions {
   size: Resolution;
   format: 'jpeg' | 'png';
   /** From 0 to 1; PNG ignores it. */

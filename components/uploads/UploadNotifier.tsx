@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/context/ConnectionContext';
 import { useToast, type ToastRequest } from '@/context/ToastContext';
@@ -38,12 +38,18 @@ export function UploadNotifier(): ReactNode {
     return { tone: 'error', title, description: doneCount > 0 ? doneText : undefined };
   }
 
-  const announceResults = useEffectEvent((results: Upload[]) => {
+  function announceResults(results: Upload[]): void {
     if (pathname === MEDIA_PATH || isSheetOpen) return;
     const action = { label: t('uploads.view'), onPress: () => setIsSheetOpen(true) };
     showToast({ ...describeResults(results), action, signal });
+  }
+
+  // Subscribing again on each render would forget the earlier results of the batch.
+  const announceRef = useRef(announceResults);
+  useEffect(() => {
+    announceRef.current = announceResults;
   });
-  useEffect(() => watchOutcomes(uploads, (results) => announceResults(results)), [uploads]);
+  useEffect(() => watchOutcomes(uploads, (results) => announceRef.current(results)), [uploads]);
 
   return <UploadQueueSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} onPlay={playItem} />;
 }

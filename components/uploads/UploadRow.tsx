@@ -63,15 +63,13 @@ export function UploadRow({ uploadId, variant, batchPosition, onPlay }: UploadRo
           </Text>
         </View>
         {phase === 'done' && isPlayable && onPlay && (
-          <Button
-            shape="pill"
-            variant="secondary"
+          <IconButton
+            variant={isInList ? 'raised' : 'primary'}
             icon={Play}
             isIconFilled
-            label={t('uploads.play')}
-            accessibilityLabel={t('uploads.playLabel', { name })}
+            label={t('uploads.playLabel', { name })}
             onPress={() => onPlay(uploadId)}
-            className={isInList ? 'mr-2.5' : ''}
+            className={isInList ? 'mr-1' : ''}
           />
         )}
         {!(isInList && phase === 'done') && (

@@ -1,6 +1,6 @@
 import { decodeLatin1 } from './byteSource';
 
-export type FileType = 'jpeg' | 'png' | 'heic' | 'mp4' | 'quickTime' | 'unknown';
+type FileType = 'jpeg' | 'png' | 'heic' | 'mp4' | 'quickTime' | 'unknown';
 
 /** The longest prefix that `detectFileType` examines. */
 export const SIGNATURE_BYTES = 12;

@@ -14,7 +14,7 @@ export interface ByteRange {
 }
 
 /** An ISO base media box. Its range covers the content after the header. */
-export interface Box extends ByteRange {
+interface Box extends ByteRange {
   type: string;
 }
 

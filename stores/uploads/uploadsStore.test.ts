@@ -138,8 +138,10 @@ describe('storage', () => {
     device.fillStorage(2.75 * MIB);
     await connection.status.getState().refresh();
     device.holdReplies({ path: CHUNK_PATH });
+    await pickFiles(video);
+    await waitUntil(() => expect(device.listUploadIds()).toHaveLength(1));
 
-    await pickFiles(video, video, video, VIDEO);
+    await pickFiles(video, video, VIDEO);
 
     await waitForPhases('sending', 'queued', 'failed', 'queued');
     expect(getQueue().uploads[2]?.error).toMatchObject({ refusal: { reason: 'storageFull', neededBytes: MIB / 4 } });

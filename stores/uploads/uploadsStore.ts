@@ -15,7 +15,7 @@ import { deleteFiles } from './localFiles';
 import { createUploadWorkers } from './uploadWorkers';
 import { waitForLink } from './waitForLink';
 
-export interface UploadsState {
+interface UploadsState {
   /** In the order picked. An upload keeps its identity until an event changes it. */
   uploads: Upload[];
   /** The picker is open, or is exporting the selection. */

@@ -5,7 +5,7 @@ import type { FakeCache } from './fakeCache';
 /** A path, or a path and the name that the library reports for it. */
 export type FileSelection = string | { path: string; name: string };
 
-export interface FakePicker extends MediaPicker {
+interface FakePicker extends MediaPicker {
   /** Sets what the operator picks next. Without a selection, the operator cancels. */
   selectFiles: (files: FileSelection[]) => void;
 }
