@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { SHOP_WINDOW_ID } from '@/dev/fake-device/profiles';
 import { expect, test } from './support/fixtures';
-import { pickTime } from './support/pickTime';
+import { pickSlotTimes } from './support/scheduleTab';
 
 const SHEET_HANDLE_HEIGHT = 20;
 
@@ -35,8 +35,7 @@ for (const viewport of [
     test('acceptance 7: an overlap blocks Save and is highlighted above the sheet', async ({ page, t }) => {
       await addMondaySlot(page);
 
-      await pickTime(page, t, 'Start', '11:00');
-      await pickTime(page, t, 'End', '13:00');
+      await pickSlotTimes(page, t, '11:00', '13:00');
 
       await expect(getButton(page, 'Save')).toBeDisabled();
       await expect(page.getByRole('alert')).toContainText('Overlaps “Summer sale”, Mon 09:00–12:00');
@@ -60,8 +59,7 @@ test('acceptance 8: after a send, the box plays the program of the slot that its
   openDevicePage,
 }) => {
   await addMondaySlot(page);
-  await pickTime(page, t, 'Start', '05:00');
-  await pickTime(page, t, 'End', '06:00');
+  await pickSlotTimes(page, t, '05:00', '06:00');
   await page.getByRole('button', { name: 'Program,' }).click();
   await page.getByRole('radio', { name: 'Lunch menu' }).click();
   await getButton(page, 'Save').click();
@@ -86,7 +84,7 @@ test('a tap on an empty time starts a slot on that day and time', async ({ page 
 test('Sunday 16:00–01:00 is split at midnight with one tap', async ({ page, t }) => {
   await page.getByRole('button', { name: /^Sunday, / }).click();
   await getButton(page, 'Add a slot at 16:00').click();
-  await pickTime(page, t, 'End', '01:00');
+  await pickSlotTimes(page, t, '16:00', '01:00');
 
   await getButton(page, 'Split and save').click();
 

@@ -14,7 +14,7 @@ import { useSlotText } from './useSlotText';
 
 /** Timeline's fixed scale. */
 export const TIMELINE_HOUR_HEIGHT = 100;
-export const TIMELINE_GUTTER_WIDTH = 60;
+const TIMELINE_GUTTER_WIDTH = 60;
 /** An hour label needs this much of its row below it. */
 const LABEL_MINUTES = 12;
 const MAX_LINE_COUNT = 2;

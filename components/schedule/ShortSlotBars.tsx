@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-export interface SlotBar {
+interface SlotBar {
   color: string;
   top: number;
   height: number;

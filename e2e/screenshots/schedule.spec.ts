@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { BAR_TICKER_ID, SHOP_WINDOW_ID } from '@/dev/fake-device/profiles';
-import { pickTime } from '../support/pickTime';
+import { pickSlotTimes } from '../support/scheduleTab';
 import { expect, test } from './support';
 
 const WEDNESDAY_MORNING_MS = Date.UTC(2027, 0, 13, 10, 8);
@@ -18,14 +18,12 @@ test('week and slot form', async ({ page, t, connectToDevice, openTab, capture }
 
   await getButton(page, t('schedule.addSlot')).click();
   await capture('schedule-add');
-  await pickTime(page, t, t('schedule.form.start'), '11:00');
-  await pickTime(page, t, t('schedule.form.end'), '12:00');
+  await pickSlotTimes(page, t, '11:00', '12:00');
   await capture('schedule-conflict');
   await getButton(page, `${t('schedule.form.program')},`).click();
   await capture('schedule-picker');
   await page.getByRole('radio', { name: 'Happy hour' }).click();
-  await pickTime(page, t, t('schedule.form.start'), '23:00');
-  await pickTime(page, t, t('schedule.form.end'), '01:00');
+  await pickSlotTimes(page, t, '23:00', '01:00');
   await capture('schedule-split');
   await getButton(page, t('schedule.form.splitAndSave')).click();
   await capture('schedule-unsent');
