@@ -4,6 +4,7 @@ import { useDialog } from '@/context/DialogContext';
 import { useEditorStore } from '@/context/EditorContext';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
 import { playSuccessHaptic } from './haptics';
 import { useAction } from './useAction';
 import { useSendPrograms } from './useSendPrograms';
@@ -12,6 +13,7 @@ import { useSendPrograms } from './useSendPrograms';
 export function useSaveEdits(): { saveEdits: () => void; isBusy: boolean } {
   const { t } = useTranslation();
   const { createId } = useServices();
+  const { programs } = useWorkspace();
   const editor = useEditorStore();
   const connection = useOptionalConnection();
   const showDialog = useDialog();
@@ -55,8 +57,11 @@ export function useSaveEdits(): { saveEdits: () => void; isBusy: boolean } {
 
     // Sending is an action of its own, so that its Retry does not save later edits.
     await run(async () => {
+      const getPullCount = (): number | undefined => programs.getState().programsById.get(id)?.pullCount;
+      const initialPullCount = getPullCount();
       const { sentIds } = await sendPrograms([id]);
-      if (sentIds.length === 0) return;
+      const hasKeptDeviceVersion = getPullCount() !== initialPullCount;
+      if (sentIds.length === 0 || hasKeptDeviceVersion) return;
       playSuccessHaptic();
       showToast({ tone: 'success', title: t('editor.save.sent', { device: connection.device.name }), description });
     });

@@ -30,7 +30,7 @@ export function EditorLayout(): ReactNode {
   const height = getViewportHeight({ canvasW, canvasH }, width, maxHeight);
 
   return (
-    <View className="flex-1" style={{ paddingBottom: keyboardHeight }}>
+    <View className="flex-1" style={{ paddingBottom: keyboardHeight }} testID="editor-layout">
       <EditorHeader isTyping={isTyping} />
       <View
         className={`overflow-hidden border-b border-border bg-card ${isExpanded ? 'flex-1' : ''}`}

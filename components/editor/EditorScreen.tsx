@@ -1,4 +1,4 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Screen } from '@/components/ui/Screen';
@@ -10,8 +10,17 @@ import { createEditorStore } from '@/stores/editor/editorStore';
 import { EditorLayout } from './EditorLayout';
 import { EditorSkeleton, ProgramNotFound } from './EditorPlaceholders';
 
-/** A swipe back would take every drag that starts near the left edge. */
-const SCREEN_OPTIONS = { gestureEnabled: false };
+/** On iOS a swipe back takes drags to the right. The stack around this one would take them over, so both refuse it. */
+function useDisableBackSwipe(): void {
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    const parentNavigation = navigation.getParent();
+    navigation.setOptions({ gestureEnabled: false });
+    parentNavigation?.setOptions({ gestureEnabled: false });
+    return () => parentNavigation?.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+}
 
 function Editor({ program }: { program: ProgramContent }): ReactNode {
   const workspace = useWorkspace();
@@ -33,10 +42,10 @@ export function EditorScreen(): ReactNode {
   const areProgramsRead = usePrograms((state) => state.isLoaded || state.loadError !== null);
   const areDraftsLoaded = useStore(useWorkspace().drafts, (state) => state.isLoaded);
   const isLoaded = areProgramsRead && areDraftsLoaded;
+  useDisableBackSwipe();
 
   return (
     <Screen>
-      <Stack.Screen options={SCREEN_OPTIONS} />
       {!isLoaded && <EditorSkeleton />}
       {isLoaded && (program ? <Editor key={program.id} program={program} /> : <ProgramNotFound />)}
     </Screen>

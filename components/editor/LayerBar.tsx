@@ -30,7 +30,8 @@ export function LayerBar(): ReactNode {
   const selectLayer = useEditorState((state) => state.selectLayer);
   const actions = useLayerActions();
   const { startAdding, mediaPicker } = useLayerAdder();
-  const { scrollProps, trackItem } = useRevealSelected(selectedLayerId);
+  const selectedIndex = infos.findIndex(({ layer }) => layer.id === selectedLayerId);
+  const { scrollProps, contentRef, selectedRef } = useRevealSelected(selectedIndex);
   const [openSheet, setOpenSheet] = useState<'add' | 'list' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -45,13 +46,19 @@ export function LayerBar(): ReactNode {
       <Chip icon={Plus} label={t('editor.layers.add')} onPress={() => setOpenSheet('add')} />
       <View className="-mx-2 flex-1">
         <ScrollView {...scrollProps}>
-          <View role="radiogroup" aria-label={t('editor.layers.title')} className="flex-row gap-2 pl-2 pr-4">
-            {infos.map((info) => (
-              <View key={info.layer.id} onLayout={trackItem(info.layer.id)}>
+          <View
+            ref={contentRef}
+            collapsable={false}
+            role="radiogroup"
+            aria-label={t('editor.layers.title')}
+            className="flex-row gap-2 pl-2 pr-4"
+          >
+            {infos.map((info, index) => (
+              <View key={info.layer.id} ref={index === selectedIndex ? selectedRef : undefined} collapsable={false}>
                 <Chip
                   icon={info.warning ? TriangleAlert : LAYER_ICONS[info.layer.type]}
                   label={getChipLabel(info)}
-                  isSelected={info.layer.id === selectedLayerId}
+                  isSelected={index === selectedIndex}
                   onPress={() => selectLayer(info.layer.id)}
                 />
               </View>

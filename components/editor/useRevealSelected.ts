@@ -1,46 +1,42 @@
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
-import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
+import type { ScrollView, ScrollViewProps, View } from 'react-native';
 
 interface RevealingRow {
   /** For the row's `ScrollView`. */
   scrollProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
-  /** Returns the `onLayout` of the item `key`. */
-  trackItem: (key: string) => (event: LayoutChangeEvent) => void;
+  /** For the view that holds the items, and for the selected item. */
+  contentRef: RefObject<View | null>;
+  selectedRef: RefObject<View | null>;
 }
 
-/** Scrolls a horizontal row so that the item `selectedKey` is as near its centre as it can be. */
-export function useRevealSelected(selectedKey: string | null): RevealingRow {
+/** Scrolls a horizontal row so that its selected item is as near the centre as it can be. */
+export function useRevealSelected(selectedIndex: number): RevealingRow {
   const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const selectedRef = useRef<View>(null);
   const rowWidth = useRef(0);
-  const itemCenters = useRef(new Map<string | null, number>());
 
-  const revealSelected = useCallback(
-    (animated: boolean) => {
-      const center = itemCenters.current.get(selectedKey);
-      if (center === undefined || rowWidth.current === 0) return;
-      scrollRef.current?.scrollTo({ x: Math.max(0, center - rowWidth.current / 2), animated });
-    },
-    [selectedKey],
-  );
+  const revealSelected = useCallback((animated: boolean) => {
+    if (!contentRef.current || rowWidth.current === 0) return;
+    selectedRef.current?.measureLayout(contentRef.current, (left, _top, width) =>
+      scrollRef.current?.scrollTo({ x: Math.max(0, left + (width - rowWidth.current) / 2), animated }),
+    );
+  }, []);
 
-  useEffect(() => revealSelected(true), [revealSelected]);
+  useEffect(() => revealSelected(true), [revealSelected, selectedIndex]);
 
   return {
+    contentRef,
+    selectedRef,
     scrollProps: {
       ref: scrollRef,
       horizontal: true,
       showsHorizontalScrollIndicator: false,
       keyboardShouldPersistTaps: 'handled',
-      onLayout: ({ nativeEvent: { layout } }) => {
-        rowWidth.current = layout.width;
+      onLayout: ({ nativeEvent }) => {
+        rowWidth.current = nativeEvent.layout.width;
         revealSelected(false);
       },
     },
-    trackItem:
-      (key) =>
-      ({ nativeEvent: { layout } }) => {
-        itemCenters.current.set(key, layout.x + layout.width / 2);
-        if (key === selectedKey) revealSelected(false);
-      },
   };
 }

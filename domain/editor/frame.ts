@@ -18,7 +18,6 @@ export function getFrame({ x, y, w, h }: Frame): Frame {
 
 /** Returns whole pixels inside `canvas`. A frame that fits keeps its size and is moved instead. */
 export function clampFrame(frame: Frame, { canvasW, canvasH }: Canvas): Frame {
-  'worklet';
   const w = clampNumber(Math.round(frame.w), 1, canvasW);
   const h = clampNumber(Math.round(frame.h), 1, canvasH);
   return {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { canvasArbitrary } from '@/tests/support/editorArbitraries';
-import { getCloseUpCamera, getFitCamera, getProjection, moveCamera, projectFrame } from './viewport';
+import { getCloseUpCamera, getFitCamera, getProjection, getViewportHeight, moveCamera, projectFrame } from './viewport';
 
 const AREA = { width: 390, height: 240 };
 const VIEWPORT = { ...AREA, canvasW: 640, canvasH: 360 };
@@ -48,4 +48,12 @@ test('a close-up of a clock at the end of a strip shows it whole and larger than
 
   expect(width).toBeGreaterThan(88);
   expect(Math.min(left, top, viewport.width - left - width, viewport.height - top - height)).toBeGreaterThan(0);
+});
+
+test.each([
+  ['a 16:9 canvas takes the height of its picture', 640, 360, 233],
+  ['a strip gets room to zoom', 1024, 64, 148],
+  ['a poster stops at the maximum', 320, 1080, 270],
+])('%s', (_name, canvasW, canvasH, expected) => {
+  expect(getViewportHeight({ canvasW, canvasH }, 390, 270)).toBe(expected);
 });

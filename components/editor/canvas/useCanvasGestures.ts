@@ -84,6 +84,7 @@ export function useCanvasGestures(options: CanvasGestureOptions): {
     }
 
     const drag = Gesture.Pan()
+      .withTestId('canvas-drag')
       .maxPointers(1)
       .minDistance(DRAG_THRESHOLD)
       .onBegin(({ x, y }) => origin.set({ left: x, top: y }))

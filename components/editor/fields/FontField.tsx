@@ -17,16 +17,22 @@ interface FontFieldProps {
 
 export function FontField({ value, sample = 'Abc', isItalic, onChange }: FontFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { scrollProps, trackItem } = useRevealSelected(value);
+  const { scrollProps, contentRef, selectedRef } = useRevealSelected(LAYER_FONTS.indexOf(value));
 
   return (
     <Section title={t('editor.text.font')}>
       <ScrollView {...scrollProps} className="-mx-4">
-        <View role="radiogroup" aria-label={t('editor.text.font')} className="flex-row gap-1.5 px-4">
+        <View
+          ref={contentRef}
+          collapsable={false}
+          role="radiogroup"
+          aria-label={t('editor.text.font')}
+          className="flex-row gap-1.5 px-4"
+        >
           {LAYER_FONTS.map((font) => {
             const { displayName, regularFamily, italicFamily } = layerFonts[font];
             return (
-              <View key={font} onLayout={trackItem(font)}>
+              <View key={font} ref={font === value ? selectedRef : undefined} collapsable={false}>
                 <ChoiceCard
                   label={displayName}
                   isSelected={font === value}
