@@ -8,7 +8,8 @@ import { CHUNK_PATH, COMPLETE_PATH, setUpVideoFiles } from '../support/uploads';
 const VIDEO = getFixturePath('h264.mp4');
 const PHOTO = getFixturePath('with_location.jpg');
 
-const getNetwork = setUpFakeNetwork();
+// A stopped clock keeps the change of minute from re-rendering the Media tab during a test.
+const getNetwork = setUpFakeNetwork({ getNowMs: () => Date.parse('2027-01-13T10:00:00Z') });
 const createVideo = setUpVideoFiles();
 
 async function pressButton(name: string | RegExp) {
