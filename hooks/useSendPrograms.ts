@@ -4,7 +4,7 @@ import { useWorkspace } from '@/context/WorkspaceContext';
 import type { SendProblem } from '@/domain/programs/sendChecks';
 import { useReportSendProblems, type BlockedProgram } from './useReportSendProblems';
 
-export interface SendProgramsResult {
+interface SendProgramsResult {
   /** The device now has what the phone has for these. */
   sentIds: string[];
   /** The operator cancelled these, or was told why the device cannot take them. */

@@ -57,7 +57,7 @@ export const ProgramRow = memo(function ProgramRow({
         </View>
       </Pressable>
       <View
-        className="absolute -right-1 bottom-0 justify-center"
+        className="absolute bottom-0 right-0 justify-center"
         style={{ top: isStacked ? thumbnailSize.maxHeight : 0 }}
       >
         <IconButton

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { RequestCancelledError } from '@/api/errors';
-import { isOnDevice } from '@/domain/programs/programRecord';
+import { isOnDevice, type ProgramRecord } from '@/domain/programs/programRecord';
 import type { Services } from '@/services/services';
 import { createProgramStorage } from '@/storage/programStorage';
 import type { Connection } from '../session/connection';
@@ -15,8 +15,9 @@ import { createRecordTable, type RecordTable } from './recordTable';
 import type { SyncContext } from './syncContext';
 import { createKeyedQueue } from './taskQueues';
 
-/** A reload shows its programs in groups of this size, so that 500 programs do not cost 500 renders. */
-const PUBLISH_GROUP_SIZE = 20;
+/** A reload shows one screenful at once and the rest in groups, so that 500 programs do not cost 500 renders. */
+const FIRST_GROUP_SIZE = 8;
+const GROUP_SIZE = 48;
 
 export type ProgramsStore = StoreApi<ProgramsState>;
 
@@ -74,10 +75,12 @@ export function createProgramsStore({ services, deviceId }: ProgramsStoreOptions
     const context = { ...getSyncContext(connection), table };
     summaryStore.getState().followConnection(context.connection, table);
     try {
-      await pullPrograms(context, (pendingCount) => {
-        if (pendingCount % PUBLISH_GROUP_SIZE === 0) publishPrograms({ pendingCount });
+      await pullPrograms(context, (fetchedCount, totalCount) => {
+        const isGroupComplete = fetchedCount === FIRST_GROUP_SIZE || fetchedCount % GROUP_SIZE === 0;
+        if (isGroupComplete && totalCount > FIRST_GROUP_SIZE)
+          publishPrograms({ pendingCount: totalCount - fetchedCount });
       });
-      publishPrograms({ isReconciled: !context.connection.signal.aborted, loadError: null });
+      publishPrograms({ pendingCount: 0, isReconciled: !context.connection.signal.aborted, loadError: null });
     } catch (error) {
       publishPrograms({ pendingCount: 0, loadError: error instanceof RequestCancelledError ? null : error });
       throw error;
@@ -108,7 +111,10 @@ export function createProgramsStore({ services, deviceId }: ProgramsStoreOptions
     sendProgram: async (programId, toSentContent) => sendProgram(getSyncContext(), programId, toSentContent),
 
     deleteProgram: async (programId) => {
-      await runExclusive(programId, () => table.update(programId, (record) => (isOnDevice(record) ? record : null)));
+      const isConnected = activeConnection?.signal.aborted === false;
+      const needsDevice = (record: ProgramRecord): boolean =>
+        isOnDevice(record) || (record.isRestorable && isConnected);
+      await runExclusive(programId, () => table.update(programId, (record) => (needsDevice(record) ? record : null)));
       const outcome = table.records.has(programId) ? await deleteFromDevice(getSyncContext(), programId) : 'deleted';
       if (outcome === 'deleted') announceDeletion(programId);
       return outcome;

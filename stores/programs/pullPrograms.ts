@@ -5,6 +5,8 @@ import { applyAbsence, applyDeviceContent, applyStorageId } from '@/domain/progr
 import { getStorageId, type SyncContext } from './syncContext';
 import { runInBatches } from './taskQueues';
 
+type ProgressListener = (fetchedCount: number, totalCount: number) => void;
+
 async function storeAbsence(context: SyncContext, programId: string, storageId: string): Promise<void> {
   const { table } = context;
   if (!table.records.has(programId)) return;
@@ -37,7 +39,7 @@ function storeStorageId({ table }: SyncContext, storageId: string): Promise<void
 }
 
 /** Reconciles every program with the device, and fetches only those whose revision changed, newest first. */
-export async function pullPrograms(context: SyncContext, onProgress: (pendingCount: number) => void): Promise<void> {
+export async function pullPrograms(context: SyncContext, onProgress: ProgressListener): Promise<void> {
   const { connection, table, runExclusive } = context;
   const client = connection.backgroundClient;
 
@@ -45,6 +47,7 @@ export async function pullPrograms(context: SyncContext, onProgress: (pendingCou
   const entries = await client.listPrograms();
   // Read after the list, because the last polled status can predate a reset that emptied it.
   const { storageId } = (await client.getStatus()).storage;
+  if (storageId !== getStorageId(connection)) await connection.status.getState().refresh();
 
   const listedIds = new Set(entries.map(({ id }) => id));
   const absentRecords = [...recordsBeforeList].filter(([id, record]) => isOnDevice(record) && !listedIds.has(id));
@@ -61,13 +64,13 @@ export async function pullPrograms(context: SyncContext, onProgress: (pendingCou
   const isOutdated = ({ id, revision }: (typeof entries)[number]): boolean =>
     !table.skippedRecords.has(id) && table.records.get(id)?.deviceVersion?.revision !== revision;
   const outdatedEntries = entries.filter(isOutdated).sort((first, second) => second.revision - first.revision);
-  let pendingCount = outdatedEntries.length;
-  onProgress(pendingCount);
+  let fetchedCount = 0;
+  onProgress(fetchedCount, outdatedEntries.length);
   await runInBatches(outdatedEntries, (entry) =>
     runExclusive(entry.id, async () => {
       if (isOutdated(entry)) await pullProgram(context, client, entry.id);
-      pendingCount -= 1;
-      onProgress(pendingCount);
+      fetchedCount += 1;
+      onProgress(fetchedCount, outdatedEntries.length);
     }),
   );
 }

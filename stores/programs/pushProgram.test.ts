@@ -163,6 +163,17 @@ describe('deleteProgram', () => {
     expect(findDeviceProgram(device, 'new')).toBeUndefined();
   });
 
+  test('a program that was sent before a reset was reported is deleted from the device too', async () => {
+    const { device, sendProgram, deleteProgram, reload } = await connectPhone();
+    device.factoryReset();
+    await sendProgram(ID);
+    device.replyMalformed({ path: `/programs/${ID}`, count: Infinity });
+    await reload().catch(() => undefined);
+    device.clearFaults();
+    await deleteProgram(ID);
+    expect(findDeviceProgram(device, ID)).toBeUndefined();
+  });
+
   test('a change from another phone takes a second call', async () => {
     const { device, deleteProgram } = await connectPhone();
     await renameFromOtherPhone(device, ID, 'Theirs');

@@ -94,6 +94,8 @@ export function deleteFromDevice(context: SyncContext, programId: string): Promi
   return context.runExclusive(programId, async () => {
     const hadConflict = table.records.get(programId)?.hasConflict;
     await settleRecord(context, programId);
+    // A program that a reset erased may be back: sent before the reset was reported, or restored by another phone.
+    if (table.records.get(programId)?.isRestorable) await pullProgram(context, connection.client, programId);
     const record = table.records.get(programId);
     if (record?.hasConflict && !hadConflict) return 'conflict';
 
