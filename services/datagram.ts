@@ -11,7 +11,7 @@ export interface DatagramSocket {
   close: () => void;
 }
 
-export interface SocketOptions {
+interface SocketOptions {
   isBroadcast: boolean;
   onDatagram: (datagram: Datagram) => void;
 }

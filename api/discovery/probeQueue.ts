@@ -1,29 +1,31 @@
 import { DISCOVERY_PORT } from '@/domain/device';
 import { PROBE_TEXT } from '@/domain/network/datagram';
 import { sleep, succeedsWithin } from '@/domain/network/timing';
-import type { DatagramService, DatagramSocket, SocketOptions } from '@/services/datagram';
-import type { RateLimiter } from './rateLimiter';
+import type { Datagram, DatagramService, DatagramSocket } from '@/services/datagram';
+import type { ProbeKind, RateLimiter } from './rateLimiter';
 
 const SEND_TIMEOUT_MS = 100;
 /** How long after a probe its reply may still arrive. */
 const REPLY_WINDOW_MS = 400;
 
-interface ProbeQueueOptions extends SocketOptions {
+interface ProbeQueueOptions {
+  kind: ProbeKind;
   datagram: DatagramService;
   rateLimiter: RateLimiter;
+  onDatagram: (datagram: Datagram) => void;
   /** Closes the socket and drops the queue. */
   signal: AbortSignal;
 }
 
 /** Probes each of `ips` that is not already queued, and resolves when the queue is empty. */
-export type SendProbes = (ips: Iterable<string>) => Promise<void>;
+type SendProbes = (ips: Iterable<string>) => Promise<void>;
 
 /**
  * Sends probes from one socket, one at a time. On iOS a failed send closes the socket without notice and the
  * replies on their way to it are lost, so the queue reopens it, continues after the failed address, and ends by
  * repeating the probes whose replies were still due.
  */
-export function createProbeQueue({ datagram, rateLimiter, signal, ...socketOptions }: ProbeQueueOptions): SendProbes {
+export function createProbeQueue({ kind, datagram, rateLimiter, onDatagram, signal }: ProbeQueueOptions): SendProbes {
   const queuedIps = new Set<string>();
   const sentAtMsByIp = new Map<string, number>();
   let socket: DatagramSocket | null = null;
@@ -36,7 +38,7 @@ export function createProbeQueue({ datagram, rateLimiter, signal, ...socketOptio
 
   async function waitForRateLimit(): Promise<void> {
     while (!signal.aborted) {
-      const delayMs = rateLimiter.reserveSend();
+      const delayMs = rateLimiter.reserveSend(kind);
       if (delayMs === 0) return;
       await sleep(delayMs, signal);
     }
@@ -52,7 +54,7 @@ export function createProbeQueue({ datagram, rateLimiter, signal, ...socketOptio
   async function drainQueue(): Promise<void> {
     // Iterating a Set also visits the values that are added meanwhile.
     for (const ip of queuedIps) {
-      socket ??= await datagram.openSocket(socketOptions);
+      socket ??= await datagram.openSocket({ isBroadcast: kind === 'broadcast', onDatagram });
       await waitForRateLimit();
       if (signal.aborted) return closeSocket();
 

@@ -19,7 +19,7 @@ export function NearbyHeader({ sections, status }: ListSnapshot): ReactNode {
         title={onlineCount > 0 ? t('connect.nearbyWithCount', { total: onlineCount }) : t('connect.nearby')}
         trailing={status !== 'noWifi' && <SearchingIndicator />}
       >
-        {/* Above recent devices the skeleton is one row high, like the card that replaces it, so they stay in place. */}
+        {/* Above recent devices the skeleton has one row, so that they stay in view. */}
         {isEmpty && status === 'searching' && <NearbySkeleton rowCount={sections.recent.length > 0 ? 1 : 3} />}
         {isEmpty && status !== 'searching' && <NearbyProblem problem={status} />}
       </Section>

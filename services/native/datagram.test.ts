@@ -101,7 +101,7 @@ test('probing continues after an address whose send fails', async () => {
   const sendProbes = createProbeQueue({
     datagram: nativeDatagram,
     rateLimiter: createRateLimiter(),
-    isBroadcast: false,
+    kind: 'sweep',
     onDatagram: jest.fn(),
     signal: controller.signal,
   });

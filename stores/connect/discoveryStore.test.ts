@@ -63,7 +63,7 @@ describe('probing', () => {
 
   test('Retry sweeps again at once', async () => {
     const { network, discovery, listOnlineIds } = startDiscovery({ broadcast: 'dropped' });
-    await advanceTime(20_000);
+    await advanceTime(25_000);
     network.repliesByIp.set('127.0.0.200', createReply(200).text);
 
     discovery.getState().searchAgain();
@@ -74,7 +74,7 @@ describe('probing', () => {
 
   test('without Retry, a later sweep finds a new box that answers only unicast', async () => {
     const { network, listOnlineIds } = startDiscovery({ broadcast: 'dropped' });
-    await advanceTime(20_000);
+    await advanceTime(25_000);
     network.repliesByIp.set('127.0.0.200', createReply(200).text);
     await advanceTime(16_000);
 

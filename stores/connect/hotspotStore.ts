@@ -10,7 +10,7 @@ import type { SignInStore } from './signInStore';
 
 export type ManualJoinReason = JoinFailure | 'noAnswer' | 'chosen';
 
-export type HotspotStep =
+type HotspotStep =
   | { kind: 'permission' | 'joining' | 'locating' | 'signingIn' }
   | { kind: 'manual'; reason: ManualJoinReason; isChecking: boolean };
 

@@ -4,7 +4,7 @@ import { SHOP_WINDOW } from '../../fake-device/profiles';
 
 const LATENCY_MS = 5;
 
-export interface SimulatedNetwork extends DatagramService {
+interface SimulatedNetwork extends DatagramService {
   /** What each address answers to a probe. Change it to move, rename or unplug a device. */
   repliesByIp: Map<string, string>;
   sentProbes: { ip: string; atMs: number }[];
