@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { useTranslation } from 'react-i18next';
 import { useOptionalConnection } from '@/context/ConnectionContext';
 import { useDialog } from '@/context/DialogContext';
@@ -5,6 +6,7 @@ import { useEditorStore } from '@/context/EditorContext';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import type { Layer } from '@/domain/layer';
 import { playSuccessHaptic } from './haptics';
 import { useAction } from './useAction';
 import { useSendPrograms } from './useSendPrograms';
@@ -57,10 +59,10 @@ export function useSaveEdits(): { saveEdits: () => void; isBusy: boolean } {
 
     // Sending is an action of its own, so that its Retry does not save later edits.
     await run(async () => {
-      const getPullCount = (): number | undefined => programs.getState().programsById.get(id)?.pullCount;
-      const initialPullCount = getPullCount();
+      const getStoredLayers = (): Layer[] | undefined => programs.getState().programsById.get(id)?.layers;
+      const savedLayers = getStoredLayers();
       const { sentIds } = await sendPrograms([id]);
-      const hasKeptDeviceVersion = getPullCount() !== initialPullCount;
+      const hasKeptDeviceVersion = !isEqual(getStoredLayers(), savedLayers);
       if (sentIds.length === 0 || hasKeptDeviceVersion) return;
       playSuccessHaptic();
       showToast({ tone: 'success', title: t('editor.save.sent', { device: connection.device.name }), description });

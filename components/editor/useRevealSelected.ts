@@ -1,5 +1,9 @@
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
+import { clampNumber } from '@/domain/editor/frame';
+
+/** In points. Part of the next item shows, as a sign that the row scrolls. */
+const ITEM_MARGIN = 28;
 
 interface RevealingRow {
   /** For the row's `ScrollView`. */
@@ -9,18 +13,20 @@ interface RevealingRow {
   selectedRef: RefObject<View | null>;
 }
 
-/** Scrolls a horizontal row so that its selected item is as near the centre as it can be. */
+/** Scrolls a horizontal row just far enough to show its selected item. */
 export function useRevealSelected(selectedIndex: number): RevealingRow {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const selectedRef = useRef<View>(null);
   const rowWidth = useRef(0);
+  const scrollX = useRef(0);
 
   const revealSelected = useCallback((animated: boolean) => {
     if (!contentRef.current || rowWidth.current === 0) return;
-    selectedRef.current?.measureLayout(contentRef.current, (left, _top, width) =>
-      scrollRef.current?.scrollTo({ x: Math.max(0, left + (width - rowWidth.current) / 2), animated }),
-    );
+    selectedRef.current?.measureLayout(contentRef.current, (left, _top, width) => {
+      const x = clampNumber(scrollX.current, left + width + ITEM_MARGIN - rowWidth.current, left - ITEM_MARGIN);
+      scrollRef.current?.scrollTo({ x: Math.max(0, x), animated });
+    });
   }, []);
 
   useEffect(() => revealSelected(true), [revealSelected, selectedIndex]);
@@ -33,6 +39,8 @@ export function useRevealSelected(selectedIndex: number): RevealingRow {
       horizontal: true,
       showsHorizontalScrollIndicator: false,
       keyboardShouldPersistTaps: 'handled',
+      scrollEventThrottle: 16,
+      onScroll: ({ nativeEvent }) => void (scrollX.current = nativeEvent.contentOffset.x),
       onLayout: ({ nativeEvent }) => {
         rowWidth.current = nativeEvent.layout.width;
         revealSelected(false);

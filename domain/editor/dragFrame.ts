@@ -3,7 +3,7 @@ import type { Canvas } from '../layerDefaults';
 import { clampNumber, MIN_LAYER_SIZE_PX } from './frame';
 
 /** The edge that a handle moves along one axis: -1 is the left or top, 1 the right or bottom, 0 neither. */
-export type HandleSide = -1 | 0 | 1;
+type HandleSide = -1 | 0 | 1;
 
 export interface Handle {
   x: HandleSide;

@@ -23,7 +23,7 @@ export const HANDLES: Handle[] = [
 export type LayerFrame = Frame & { id: string };
 
 /** All that a touch can hit. `layers` runs from back to front. */
-export interface Scene {
+interface Scene {
   layers: LayerFrame[];
   selectedLayerId: string | null;
   projection: Projection;

@@ -1,5 +1,5 @@
 import { LUNCH_MENU_PROGRAM } from '@/dev/sample-content/programs';
-import { createEditorPage } from '../support/editorPage';
+import { createEditorPage, getBox } from '../support/editorPage';
 import { expect, test } from './support';
 
 test('a new program', async ({ page, t, connectToDevice, openTab, capture }) => {
@@ -18,7 +18,7 @@ test('a new program', async ({ page, t, connectToDevice, openTab, capture }) => 
   await editor.addLayer('clock');
   await editor.startDrag(editor.getLayer('clock'), {
     x: 0,
-    y: (await editor.getLayer('clock').boundingBox())!.height * 0.39,
+    y: (await getBox(editor.getLayer('clock'))).height * 0.39,
   });
   await capture('editor-04-clock-snap');
   await page.mouse.up();
@@ -97,7 +97,7 @@ test('changes from another phone', async ({ page, t, network, connectToDevice, o
   await editor.openProgram(LUNCH_MENU_PROGRAM.name);
   await editor.addLayer('image', ['Coffee.jpg', 'Sale.png']);
   await client.deleteMedia('coffee');
-  await expect(page.getByText(t('editor.media.notOnDevice'))).toBeVisible();
+  await expect(page.getByText(t('editor.media.notOnDevice'), { exact: true })).toBeVisible();
   await capture('editor-18-missing-media');
 
   const { program, revision } = await client.getProgram(LUNCH_MENU_PROGRAM.id);

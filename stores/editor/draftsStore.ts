@@ -5,7 +5,7 @@ import type { Services } from '@/services/services';
 import { createDraftStorage } from '@/storage/draftStorage';
 import type { ProgramsStore } from '../programs/programsStore';
 
-export interface DraftsState {
+interface DraftsState {
   isLoaded: boolean;
   /** By program id. */
   draftsById: ReadonlyMap<string, Draft>;
