@@ -1,20 +1,23 @@
 import { createDeviceClient } from '@/api/deviceClient';
+import { DeviceUnreachableError } from '@/api/errors';
 import { nativeHttp } from './http';
 
 const mockStartRequest = jest.fn();
+const mockReadText = jest.fn(async () => '{"code":0,"data":{"offset":256}}');
 
 // Everything in expo/fetch above its native module is real.
 jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => ({
   ExpoFetchModule: {
     NativeRequest: class {
       start = mockStartRequest;
+      cancel() {}
     },
     NativeResponse: class {
       status = 200;
       _rawHeaders = [];
       addListener() {}
-      async text() {
-        return '{"code":0,"data":{"offset":256}}';
+      text() {
+        return mockReadText();
       }
     },
   },
@@ -22,11 +25,15 @@ jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => ({
 
 const EVERY_BYTE = Uint8Array.from({ length: 256 }, (_, index) => index);
 
-async function sendChunk() {
+function createClient() {
   // axios captures the global FormData when it loads, so it loads after the one below is installed.
   const { createHttpTransport } = require('@/api/httpTransport');
   const send = createHttpTransport({ http: nativeHttp, address: { ip: '127.0.0.1', port: 8940 } });
-  const reply = await createDeviceClient(send).sendUploadChunk('upload-1', 0, EVERY_BYTE);
+  return createDeviceClient(send);
+}
+
+async function sendChunk() {
+  const reply = await createClient().sendUploadChunk('upload-1', 0, EVERY_BYTE);
   const [url, init, body] = mockStartRequest.mock.lastCall;
   return { reply, url, init, body };
 }
@@ -61,4 +68,10 @@ test('the reply of the native request is parsed', async () => {
 
 test('the native request does not follow redirects', async () => {
   expect((await sendChunk()).init).toMatchObject({ method: 'POST', redirect: 'manual' });
+});
+
+test('a reply whose body never ends fails at the timeout', async () => {
+  mockReadText.mockReturnValueOnce(new Promise(() => undefined));
+
+  await expect(createClient().getDeviceInfo(50)).rejects.toThrow(DeviceUnreachableError);
 });
