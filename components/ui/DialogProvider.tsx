@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { DialogContext, type DialogRequest, type ShowDialog } from '@/context/DialogContext';
+import { CoverableView } from './CoverableView';
 import { Dialog } from './Dialog';
 
 interface PendingDialog {
@@ -25,7 +26,9 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
 
   return (
     <DialogContext value={showDialog as ShowDialog}>
-      {children}
+      <CoverableView isCovered={current !== undefined} className="flex-1">
+        {children}
+      </CoverableView>
       {current && <Dialog {...current.request} onChoose={chooseAction} />}
     </DialogContext>
   );

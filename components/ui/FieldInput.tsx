@@ -1,4 +1,3 @@
-import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, fonts } from '@/constants/theme';
@@ -19,13 +18,10 @@ const styles = StyleSheet.create({
   },
 });
 
-/** The bare input of every field. Inside a sheet it lifts the sheet above the keyboard. */
+/** The bare input of every field. */
 export function FieldInput({ style, ...props }: FieldInputProps): ReactNode {
-  const isInSheet = useBottomSheetInternal(true) !== null;
-  const Input = isInSheet ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
-
   return (
-    <Input
+    <TextInput
       keyboardAppearance="dark"
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.muted}

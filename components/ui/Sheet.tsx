@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { MOTION_DURATION_MS } from '@/constants/theme';
 import { useBackHandler } from '@/hooks/useBackHandler';
@@ -16,6 +17,13 @@ export function Sheet({ isOpen, children, ...props }: SheetProps): ReactNode {
   useEffect(() => {
     if (isOpen) lastOpenContent.current = children;
   });
+
+  // The field that has the focus is behind the sheet when it opens, and inside it when it closes.
+  useEffect(() => {
+    if (!isOpen) return;
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [isOpen]);
 
   useEffect(() => {
     if (isOpen) {

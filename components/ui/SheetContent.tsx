@@ -2,10 +2,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type ScrollView } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRequiredContext } from '@/context/useRequiredContext';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { IconButton } from './IconButton';
 import { SheetCloseContext } from './SheetSurface';
 import { MAX_CHROME_FONT_SCALE, Text } from './Text';
@@ -35,9 +35,9 @@ export function SheetContent({
   const { t } = useTranslation();
   const onClose = useRequiredContext(SheetCloseContext, 'SheetCloseContext');
   const { top, bottom } = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  const maxHeight = useWindowDimensions().height - top - keyboardHeight - TOP_CLEARANCE;
-  const paddingBottom = keyboardHeight > 0 ? 0 : bottom;
+  const maxHeight = useWindowDimensions().height - top - TOP_CLEARANCE;
+  // The library's own lift follows React Native's events, which miss a change of the keyboard's height on Android.
+  const paddingBottom = Math.max(useKeyboardHeight(), bottom);
 
   return (
     <View

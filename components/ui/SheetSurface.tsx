@@ -1,10 +1,12 @@
 import BottomSheet, { BottomSheetView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_DURATION_MS } from '@/constants/theme';
+import { useIsSheetCovered } from '@/hooks/useIsSheetCovered';
 import { Backdrop } from './Backdrop';
+import { CoverableView } from './CoverableView';
 
 const MAX_SHEET_WIDTH = 560;
 const ANIMATION = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };
@@ -23,17 +25,20 @@ export interface SheetProps {
 
 export function SheetSurface({ isOpen, onClose, hasClearBackdrop, children }: SheetProps): ReactNode {
   const sheetRef = useRef<BottomSheet>(null);
+  const isCovered = useIsSheetCovered(isOpen);
   const { top } = useSafeAreaInsets();
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - MAX_SHEET_WIDTH) / 2);
 
   useEffect(() => {
-    if (isOpen) return;
-    Keyboard.dismiss();
-    sheetRef.current?.close();
+    if (!isOpen) sheetRef.current?.close();
   }, [isOpen]);
 
   return (
-    <View aria-modal className={`absolute inset-0 ${isOpen ? '' : 'pointer-events-none'}`}>
+    <CoverableView
+      isCovered={isCovered}
+      aria-modal
+      className={`absolute inset-0 ${isOpen ? '' : 'pointer-events-none'}`}
+    >
       <Backdrop isVisible={isOpen && !hasClearBackdrop} onPress={onClose} />
       <BottomSheet
         ref={sheetRef}
@@ -45,8 +50,6 @@ export function SheetSurface({ isOpen, onClose, hasClearBackdrop, children }: Sh
         enablePanDownToClose
         // On Android the content pan steals slider and reorder drags.
         enableContentPanningGesture={false}
-        keyboardBlurBehavior="restore"
-        android_keyboardInputMode="adjustPan"
         onClose={() => isOpen && onClose()}
         style={{ marginHorizontal }}
         backgroundComponent={SheetBackground}
@@ -56,7 +59,7 @@ export function SheetSurface({ isOpen, onClose, hasClearBackdrop, children }: Sh
           <SheetCloseContext value={onClose}>{children}</SheetCloseContext>
         </BottomSheetView>
       </BottomSheet>
-    </View>
+    </CoverableView>
   );
 }
 

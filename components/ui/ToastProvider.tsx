@@ -80,7 +80,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ToastContext value={showToast}>
       {children}
-      <Toaster position="top-center" theme="dark" visibleToasts={1} />
+      {/* On iOS the full-window overlay is modal: VoiceOver would reach nothing else while a toast shows. */}
+      <Toaster position="top-center" theme="dark" visibleToasts={1} fullWindowOverlay={false} />
     </ToastContext>
   );
 }
