@@ -32,7 +32,7 @@ export function DayPicker({ days, onChange }: { days: number[]; onChange: (days:
               className="h-11 flex-1 items-center justify-center px-0.5 active:opacity-70"
             >
               <View
-                className={`aspect-square w-full max-w-11 items-center justify-center rounded-full ${isChecked ? 'bg-primary' : 'bg-raised'}`}
+                className={`aspect-square max-h-11 w-full max-w-11 items-center justify-center rounded-full ${isChecked ? 'bg-primary' : 'bg-raised'}`}
               >
                 <Text variant="strong" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} className="uppercase">
                   {formatWeekday(day, 'narrow')}

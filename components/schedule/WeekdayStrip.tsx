@@ -44,7 +44,11 @@ export function WeekdayStrip({ slots, openDay, onOpenDay }: WeekdayStripProps): 
             onPress={() => onOpenDay(day === openDay ? null : day)}
             className="min-h-11 flex-1 justify-center active:opacity-70"
           >
-            <View className={`items-center rounded-full py-1 ${isHighlighted ? 'bg-primary' : ''}`}>
+            <View
+              // Android drops the radius of a flattened view that gains a background.
+              collapsable={false}
+              className={`items-center rounded-full py-1 ${isHighlighted ? 'bg-primary' : ''}`}
+            >
               <Text
                 variant="detailStrong"
                 tone={isHighlighted ? 'foreground' : plainTone}

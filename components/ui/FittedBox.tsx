@@ -15,7 +15,8 @@ export function FittedBox({ aspectRatio, maxHeight, children }: FittedBoxProps):
   return (
     <View
       className="w-full self-center"
-      style={{ aspectRatio, maxWidth: maxHeight * aspectRatio }}
+      // Yoga derives the height from the width before it applies `maxWidth`, so both limits are needed.
+      style={{ aspectRatio, maxHeight, maxWidth: maxHeight * aspectRatio }}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       {width > 0 && <View className="absolute">{children(width)}</View>}

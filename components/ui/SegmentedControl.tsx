@@ -35,6 +35,8 @@ export function SegmentedControl<Value extends string>({
             className="min-h-11 flex-1 px-px py-[3px] active:opacity-70"
           >
             <View
+              // Android drops the radius of a flattened view that gains a background.
+              collapsable={false}
               className={`grow flex-row items-center justify-center gap-1.5 rounded-[9px] px-1 ${isSelected ? 'bg-raised' : ''}`}
             >
               {option.icon && <Icon icon={option.icon} size={16} tone={tone} />}
