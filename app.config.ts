@@ -45,9 +45,14 @@ const config: ExpoConfig = {
     },
     // Android 12 and later grant fine location only together with coarse.
     permissions: ['android.permission.ACCESS_COARSE_LOCATION'],
-    blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      // react-native-udp declares it for multicast groups, which discovery does not join.
+      'CHANGE_WIFI_MULTICAST_STATE',
+    ].map((name) => `android.permission.${name}`),
   },
   plugins: [
     'expo-router',
@@ -55,7 +60,8 @@ const config: ExpoConfig = {
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { microphonePermission: false }],
-    ['expo-localization', { supportedLocales: ['en', 'es', 'zh-Hans'] }],
+    // A right-to-left layout swaps `left` and `right`, which would mirror every program's layers.
+    ['expo-localization', { supportedLocales: ['en', 'es', 'zh-Hans'], supportsRTL: false }],
     [
       'expo-splash-screen',
       { image: './assets/images/adaptive-icon.png', imageWidth: 260, backgroundColor: tokens.colors.background },

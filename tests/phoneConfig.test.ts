@@ -45,15 +45,21 @@ describe('Android', () => {
     expect(names.sort()).toEqual(['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'CAMERA', 'INTERNET', 'VIBRATE']);
   });
 
-  test('removes the microphone, overlay and storage permissions that libraries add', () => {
+  test('removes the microphone, overlay, storage and multicast permissions that libraries add', () => {
     expect(manifest['uses-permission'].filter(isRemoved).map(getShortName)).toEqual(
       expect.arrayContaining([
         'RECORD_AUDIO',
         'SYSTEM_ALERT_WINDOW',
         'READ_EXTERNAL_STORAGE',
         'WRITE_EXTERNAL_STORAGE',
+        'CHANGE_WIFI_MULTICAST_STATE',
       ]),
     );
+  });
+
+  test('keeps a left-to-right layout on a phone set to a right-to-left language', () => {
+    const entry = android.strings.resources.string.find(({ $ }) => $.name === 'ExpoLocalization_supportsRTL');
+    expect(entry?._).toBe('false');
   });
 
   test('raises the AsyncStorage limit', () => {
