@@ -5,13 +5,18 @@ import { AppRoot } from '@/context/AppRoot';
 import type { FakeNetwork } from '@/dev/fake-device/fakeNetwork';
 import { createNodeServices } from '@/dev/services/node/createNodeServices';
 
-const routeContext = requireContext(path.resolve(__dirname, '../../app'), true, /\.tsx$/);
+const createRouteContext = () => requireContext(path.resolve(__dirname, '../../app'), true, /\.tsx$/);
+
 // Transforming the app is slow on a cold cache, so it happens here and not within the first test's timeout.
-routeContext.keys().forEach(routeContext);
+const preloadContext = createRouteContext();
+preloadContext.keys().forEach(preloadContext);
 
 /** Renders the real app on fake services. Pass the `services` of an earlier render to model a restart. */
 export async function renderApp(network: FakeNetwork, services = createNodeServices(network)) {
-  render(<AppRoot services={services} routeContext={routeContext} />);
+  // Replies and timers update the stores at any moment, as they do on a phone, and not only inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  // On Android, expo-router restores the previous route when it is given the same context again.
+  render(<AppRoot services={services} routeContext={createRouteContext()} />);
   await screen.findByTestId('manual-address');
   return services;
 }
