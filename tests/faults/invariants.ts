@@ -56,6 +56,13 @@ function assertNothingForeign({ device, workspace }: Target) {
   }
 }
 
+function assertNoFalseConflict({ workspace, model }: Target) {
+  for (const { id, hasConflict, deviceContent } of workspace.programs.getState().programs) {
+    const isConflictValid = !hasConflict || model.otherPhoneEditTimes.has(deviceContent!.updatedAt);
+    assert(isConflictValid, `program ${id} conflicts with this phone's own version`);
+  }
+}
+
 export function assertInvariants(target: Target) {
   const { programs, drafts } = target.workspace;
   // Storage serves calls in order, so the week's single read ends before the programs' two rounds of reads.
@@ -63,4 +70,5 @@ export function assertInvariants(target: Target) {
   assertNothingDuplicated(target);
   assertNothingUndeleted(target);
   assertNothingForeign(target);
+  assertNoFalseConflict(target);
 }

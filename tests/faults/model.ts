@@ -44,6 +44,8 @@ export function createModel(deviceId: string) {
     /** Programs and slots whose deletion the app confirmed. */
     deletedIds: new Set<string>(),
     copyRequestCount: 0,
+    /** The `updatedAt` of each edit by the other phone. */
+    otherPhoneEditTimes: new Set<string>(),
 
     /** The device id in each value exposes a value that reaches the wrong device. */
     createValue: (kind: string) => `${deviceId}-${kind}-${++valueCount}`,

@@ -34,6 +34,7 @@ export const otherPhoneOperations = {
     if (!stored) return;
     const changes = pickItem([{ name: model.createValue('name') }, createDesign(target, model.createValue('text'))]);
     const program = { ...stored.program, ...changes, updatedAt: new Date().toISOString() };
+    model.otherPhoneEditTimes.add(program.updatedAt);
     saveProgram(device.firmware, program, stored.revision);
   }),
 

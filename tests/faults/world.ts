@@ -64,6 +64,8 @@ export function createWorld(devices: FakeDevice[], log: (line: string) => void) 
 
     /** Starts `operation`, and leaves it pending if it needs more than `maxEventCount` events. */
     runOperation: async (operation: () => unknown, maxEventCount = Infinity) => {
+      // Tasks that a timer has just woken reach their next event first, or they would survive an app restart.
+      await flushPromises();
       let isPending = true;
       void (async () => operation())()
         .catch((error) => {
