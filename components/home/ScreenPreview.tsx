@@ -4,13 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
-import { useStore } from 'zustand';
 import { OutputView } from '@/components/renderer/OutputView';
 import { FittedBox } from '@/components/ui/FittedBox';
 import { Icon } from '@/components/ui/Icon';
 import { colors } from '@/constants/theme';
 import { useConnection } from '@/context/ConnectionContext';
-import { useWorkspace } from '@/context/WorkspaceContext';
+import { useOnScreenProgram } from '@/hooks/useOnScreenProgram';
 import { useResolveMedia } from '@/hooks/useResolveMedia';
 import { useStatus } from '@/hooks/useStatus';
 
@@ -49,9 +48,7 @@ export function ScreenPreview(): ReactNode {
   const isPlaying = useStatus((status) => status.playback.playing);
   const isPoweredOn = useStatus((status) => status.power.on);
   const resolution = useStatus((status) => status.resolution);
-  const program = useStore(useWorkspace().programs, (state) =>
-    'programId' in source ? state.programs.find(({ id }) => id === source.programId) : undefined,
-  );
+  const program = useOnScreenProgram();
 
   return (
     <FittedBox aspectRatio={resolution.width / resolution.height} maxHeight={maxHeight}>

@@ -14,6 +14,7 @@ export function FittedBox({ aspectRatio, maxHeight, children }: FittedBoxProps):
 
   return (
     <View
+      testID="fitted-box"
       className="w-full self-center"
       // Yoga derives the height from the width before it applies `maxWidth`, so both limits are needed.
       style={{ aspectRatio, maxHeight, maxWidth: maxHeight * aspectRatio }}

@@ -1,10 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SHOP_WINDOW_ID } from '@/dev/fake-device/profiles';
+import { HAPPY_HOUR_PROGRAM } from '@/dev/sample-content/programs';
+import { createNodeServices } from '@/dev/services/node/createNodeServices';
 import { pressBack, setUpBackButton } from '../support/backButton';
 import { setUpFakeNetwork } from '../support/fakeNetwork';
+import { setUpPhones } from '../support/programs';
 import { connectToDevice, renderApp } from '../support/renderApp';
 
 const getNetwork = setUpFakeNetwork();
+const startPhone = setUpPhones(getNetwork);
 setUpBackButton();
 
 async function openHome() {
@@ -35,6 +39,21 @@ test('Stop returns the screen to the schedule', async () => {
   await openHome();
   fireEvent.press(screen.getByRole('button', { name: 'Stop' }));
   expect(await screen.findByText('Scheduled until 12:00')).toBeOnTheScreen();
+});
+
+test('the preview shows the box’s version of a program, not the edits that the phone has not sent', async () => {
+  const services = createNodeServices(getNetwork());
+  const phone = await startPhone(SHOP_WINDOW_ID, services);
+  await phone.connect();
+  await phone.getState().saveProgram({ ...HAPPY_HOUR_PROGRAM, layers: [] });
+  phone.disconnect();
+  await getNetwork().getDevice(SHOP_WINDOW_ID).createClient().playProgram(HAPPY_HOUR_PROGRAM.id, true);
+
+  await renderApp(getNetwork(), services);
+  await connectToDevice(getNetwork(), SHOP_WINDOW_ID);
+  fireEvent(screen.getByTestId('fitted-box'), 'layout', { nativeEvent: { layout: { width: 320 } } });
+
+  expect(await screen.findByTestId('layer-scroll', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('Back closes the remote and stays on Home', async () => {
