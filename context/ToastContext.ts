@@ -8,6 +8,8 @@ export interface ToastRequest {
   action?: { label: string; onPress: () => void };
   /** Removes the toast when it aborts, so that its action cannot outlive a connection. */
   signal?: AbortSignal;
+  /** By default a toast covers the header. */
+  isBelowHeader?: boolean;
 }
 
 /** Shows a toast, replacing the one on screen. */

@@ -15,7 +15,7 @@ import { useShowOnScreen } from './useShowOnScreen';
 /** What the operator does with programs on the connected device. Each reports its own result. */
 interface DeviceProgramActions {
   /** Sends unsent edits first. */
-  play: (program: StoredProgram) => Promise<void>;
+  play: (program: Pick<StoredProgram, 'id' | 'name'>) => Promise<void>;
   send: (programIds: string[]) => Promise<void>;
   /** Gives programs that were made without a device to this one, and sends them. */
   adopt: (programIds: string[]) => Promise<void>;

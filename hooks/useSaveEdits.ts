@@ -7,12 +7,18 @@ import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { Layer } from '@/domain/layer';
+import { getOnScreenProgramId } from '@/domain/programs/onScreen';
 import { playSuccessHaptic } from './haptics';
 import { useAction } from './useAction';
 import { useSendPrograms } from './useSendPrograms';
 
-/** Saves on the phone first, then sends to the connected device. A conflict is put to the operator before either. */
-export function useSaveEdits(): { saveEdits: () => void; isBusy: boolean } {
+export type PlayProgram = (program: { id: string; name: string }) => void;
+
+/**
+ * Saves on the phone first, then sends to the connected device. A conflict is put to the operator before either.
+ * The result offers `playProgram` for a program that is not on the screen.
+ */
+export function useSaveEdits(playProgram?: PlayProgram): { saveEdits: () => void; isBusy: boolean } {
   const { t } = useTranslation();
   const { createId } = useServices();
   const { programs } = useWorkspace();
@@ -65,7 +71,17 @@ export function useSaveEdits(): { saveEdits: () => void; isBusy: boolean } {
       const hasKeptDeviceVersion = !isEqual(getStoredLayers(), savedLayers);
       if (sentIds.length === 0 || hasKeptDeviceVersion) return;
       playSuccessHaptic();
-      showToast({ tone: 'success', title: t('editor.save.sent', { device: connection.device.name }), description });
+      const { device, status, signal } = connection;
+      const { name } = editor.getState().program;
+      const canPlay = playProgram !== undefined && getOnScreenProgramId(status.getState().status) !== id;
+      const action = canPlay ? { label: t('programs.menu.play'), onPress: () => playProgram({ id, name }) } : undefined;
+      showToast({
+        tone: 'success',
+        title: t('editor.save.sent', { device: device.name }),
+        description,
+        action,
+        signal,
+      });
     });
   }
 

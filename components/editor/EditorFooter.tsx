@@ -6,14 +6,28 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { MAX_CHROME_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useOptionalConnection } from '@/context/ConnectionContext';
-import { useSaveEdits } from '@/hooks/useSaveEdits';
+import { useDeviceProgramActions } from '@/hooks/useDeviceProgramActions';
+import { useSaveEdits, type PlayProgram } from '@/hooks/useSaveEdits';
 import { PreviewButtons } from './PreviewButtons';
+
+function SaveButton({ onPlay }: { onPlay?: PlayProgram }): ReactNode {
+  const { t } = useTranslation();
+  const { saveEdits, isBusy } = useSaveEdits(onPlay);
+
+  return <Button label={t('common.save')} isBusy={isBusy} onPress={saveEdits} className="flex-1" />;
+}
+
+/** Needs a connection. */
+function SaveAndSendButton(): ReactNode {
+  const { play } = useDeviceProgramActions();
+
+  return <SaveButton onPlay={play} />;
+}
 
 export function EditorFooter(): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const connection = useOptionalConnection();
-  const { saveEdits, isBusy } = useSaveEdits();
 
   return (
     <View className="gap-2 border-t border-border px-4 pt-2.5" style={{ paddingBottom: Math.max(bottom, 10) }}>
@@ -34,7 +48,7 @@ export function EditorFooter(): ReactNode {
             className="flex-1"
           />
         )}
-        <Button label={t('common.save')} isBusy={isBusy} onPress={saveEdits} className="flex-1" />
+        {connection ? <SaveAndSendButton /> : <SaveButton />}
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Screen } from '@/components/ui/Screen';
+import { ToastsBelowHeader } from '@/components/ui/ToastsBelowHeader';
 import { EditorContext } from '@/context/EditorContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { ProgramContent } from '@/domain/program';
@@ -30,7 +31,9 @@ function Editor({ program }: { program: ProgramContent }): ReactNode {
 
   return (
     <EditorContext value={editor}>
-      <EditorLayout />
+      <ToastsBelowHeader>
+        <EditorLayout />
+      </ToastsBelowHeader>
     </EditorContext>
   );
 }

@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { ToastContext, type ShowToast, type ToastRequest } from '@/context/ToastContext';
 import { Button } from './Button';
@@ -11,6 +12,8 @@ import { Text } from './Text';
 
 const TOAST_DURATION_MS = 3500;
 const ACTION_TOAST_DURATION_MS = 7000;
+const TOP_OFFSET = 8;
+const BELOW_HEADER_OFFSET = 72;
 
 const TONE_ICONS = {
   success: { icon: CircleCheck, tone: 'success' },
@@ -31,7 +34,7 @@ function ToastCard({
         role="status"
         className="min-h-14 w-full max-w-[520px] flex-row flex-wrap content-center items-center justify-end rounded-card border border-outline bg-surface py-1 pl-4 pr-2"
       >
-        {/* A toast covers the header, so a tap clears it. */}
+        {/* A toast covers controls, so a tap clears it. */}
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -63,7 +66,7 @@ function ToastCard({
   );
 }
 
-const showToast: ShowToast = (request) => {
+function presentToast(request: ToastRequest): void {
   const { title, description = '', action, signal } = request;
   if (signal?.aborted) return;
 
@@ -74,14 +77,27 @@ const showToast: ShowToast = (request) => {
   });
   signal?.addEventListener('abort', dismissToast);
   AccessibilityInfo.announceForAccessibility(`${title} ${description}`);
-};
+}
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const [isBelowHeader, setIsBelowHeader] = useState(false);
+  const showToast = useCallback<ShowToast>((request) => {
+    setIsBelowHeader(request.isBelowHeader ?? false);
+    presentToast(request);
+  }, []);
+
   return (
     <ToastContext value={showToast}>
       {children}
       {/* On iOS the full-window overlay is modal: VoiceOver would reach nothing else while a toast shows. */}
-      <Toaster position="top-center" theme="dark" visibleToasts={1} fullWindowOverlay={false} />
+      <Toaster
+        position="top-center"
+        offset={top + (isBelowHeader ? BELOW_HEADER_OFFSET : TOP_OFFSET)}
+        theme="dark"
+        visibleToasts={1}
+        fullWindowOverlay={false}
+      />
     </ToastContext>
   );
 }
