@@ -113,3 +113,33 @@ test('with more than eight boxes, the search field narrows the list', async ({ p
 
   await expect(page.getByTestId(/^device-row-/)).toHaveText([/Screen 17/]);
 });
+
+test('after a restart of the app, a recent hotspot box that does not answer leads to the scanner', async ({
+  page,
+  network,
+  t,
+}) => {
+  const device = network.getDevice(BAR_TICKER_ID);
+  await openConnect(page, { wifiNetwork: null, joinPermission: 'granted' });
+  await scanCode(page, t, device.hotspotCode);
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  device.unplug();
+  await page.goto('/');
+
+  await getDeviceRow(page, BAR_TICKER_ID).click();
+  await page.getByRole('status').getByRole('button', { name: 'Scan' }).click();
+
+  await expect(page.getByLabel('Code text')).toBeVisible();
+});
+
+test('the row of an offline box opens its programs', async ({ page, network, connectToDevice, openTab }) => {
+  await connectToDevice(SHOP_WINDOW_ID);
+  await openTab('programs');
+  await expect(page.getByTestId('program-row-night-clock')).toBeVisible();
+  network.getDevice(SHOP_WINDOW_ID).unplug();
+  await page.goto('/');
+
+  await page.getByRole('button', { name: 'Edit programs', exact: true }).click();
+
+  await expect(page.getByTestId('program-row-night-clock')).toBeVisible();
+});

@@ -173,3 +173,44 @@ test('a draft is back after the app is killed', async ({ page, editor, connectTo
   await editor.openProgram('Happy hour');
   await expect(editor.getField('Message')).toHaveValue('Quiz night at eight');
 });
+
+test.describe('the toast after Save', () => {
+  test.beforeEach(async ({ editor, connectToDevice, openTab }) => {
+    await connectToDevice(SHOP_WINDOW.id);
+    await openTab('programs');
+    await editor.createBlankProgram('Welcome');
+    await editor.addLayer('text');
+    await editor.getButton('Save').click();
+  });
+
+  test('plays the program', async ({ network, editor }) => {
+    await editor.getButton('Play now').click();
+
+    await expect.poll(() => network.getDevice(SHOP_WINDOW.id).getStatus().playback.source.kind).toBe('program');
+  });
+
+  test('leaves the header uncovered', async ({ page, editor }) => {
+    const toast = page.getByRole('status').filter({ hasText: 'Saved and sent' });
+    const { y, height } = await getBox(editor.getButton('Undo'));
+
+    await expect.poll(async () => (await getBox(toast)).y).toBeGreaterThanOrEqual(y + height);
+  });
+});
+
+test('when the box is lost during an edit, Connect leads back to the draft', async ({
+  network,
+  editor,
+  connectToDevice,
+  openTab,
+}) => {
+  await connectToDevice(SHOP_WINDOW.id);
+  await openTab('programs');
+  await editor.openProgram('Happy hour');
+  await editor.getField('Message').fill('Quiz night');
+
+  network.getDevice(SHOP_WINDOW.id).unplug();
+  await editor.getButton('Keep editing').click();
+  await editor.openProgram('Happy hour');
+
+  await expect(editor.getField('Message')).toHaveValue('Quiz night');
+});

@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectFooter } from '@/components/connect/ConnectFooter';
 import { DeviceList } from '@/components/connect/DeviceList';
 import { HotspotSheet } from '@/components/connect/hotspot/HotspotSheet';
-import { LossNotice } from '@/components/connect/LossNotice';
 import { PasswordSheet } from '@/components/connect/PasswordSheet';
 import { SignInProgress } from '@/components/connect/SignInProgress';
 import { useSignInFailureToast } from '@/components/connect/useSignInErrors';
@@ -38,7 +37,6 @@ export default function ConnectRoute(): ReactNode {
       </Header>
       {/* The view measures itself inside its parent, which starts below the top inset. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={{ flex: 1 }}>
-        <LossNotice />
         <DeviceList />
         <SignInProgress />
         <ConnectFooter />

@@ -11,6 +11,7 @@ import { filterDevices } from '@/domain/network/deviceList';
 import { getRequestedId } from '@/stores/connect/signInStore';
 import { EditOfflineLink, TroubleshootingLink } from './ConnectLinks';
 import { DeviceRow } from './DeviceRow';
+import { LossNotice } from './LossNotice';
 import { NearbyHeader } from './NearbyHeader';
 import { NoDevicesPage } from './NoDevicesPage';
 import { RecentDeviceMenu } from './RecentDeviceMenu';
@@ -75,6 +76,7 @@ export function DeviceList(): ReactNode {
             onOpenMenu={!isOnline && rememberedDevices.some(({ id }) => id === device.id) ? setMenuDevice : undefined}
           />
         )}
+        ListHeaderComponent={LossNotice}
         ListFooterComponent={
           <View className="items-center py-3">
             {query !== '' && nearby.length + recent.length === 0 && (

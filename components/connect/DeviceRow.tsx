@@ -14,6 +14,7 @@ import { StatusDot } from '@/components/ui/StatusDot';
 import { Text } from '@/components/ui/Text';
 import type { Device } from '@/domain/device';
 import { getDeviceName } from '@/domain/network/deviceList';
+import { openOfflinePrograms } from './openOfflinePrograms';
 import { useLastSeenText } from './useLastSeenText';
 
 interface DeviceRowProps {
@@ -45,7 +46,7 @@ export const DeviceRow = memo(function DeviceRow(props: DeviceRowProps): ReactNo
 
   return (
     <View
-      className={`flex-row items-center overflow-hidden border-x border-b border-border bg-card ${isFirst ? 'rounded-t-card border-t' : ''} ${isLast ? 'rounded-b-card' : ''}`}
+      className={`flex-row flex-wrap items-center overflow-hidden border-x border-b border-border bg-card ${isFirst ? 'rounded-t-card border-t' : ''} ${isLast ? 'rounded-b-card' : ''}`}
     >
       <Pressable
         testID={`device-row-${device.id}`}
@@ -85,6 +86,11 @@ export const DeviceRow = memo(function DeviceRow(props: DeviceRowProps): ReactNo
           label={t('connect.row.options', { device: name })}
           onPress={() => onOpenMenu(device)}
         />
+      )}
+      {onOpenMenu && (
+        <View className="-mt-2.5 w-full items-start pb-1 pl-[62px]">
+          <Button variant="link" label={t('connect.row.editPrograms')} onPress={() => openOfflinePrograms(device.id)} />
+        </View>
       )}
     </View>
   );

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { Notice } from '@/components/ui/Notice';
 import { useAppStores } from '@/context/AppStoresContext';
 import { getDeviceName } from '@/domain/network/deviceList';
+import { DraftNotice } from './DraftNotice';
 
 /** Says why the last session ended, and offers the way back. */
 export function LossNotice(): ReactNode {
@@ -24,8 +25,9 @@ export function LossNotice(): ReactNode {
     : { label: t('connect.loss.reconnect'), onPress: () => connect.connectToDevice(device) };
 
   return (
-    <View className="px-4 pt-3">
+    <View className="gap-2 pt-3">
       <Notice tone="error" icon={Unplug} message={message} action={action} />
+      <DraftNotice deviceId={device.id} />
     </View>
   );
 }

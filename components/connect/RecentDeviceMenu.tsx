@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
@@ -9,6 +8,7 @@ import { useDialog } from '@/context/DialogContext';
 import type { Device } from '@/domain/device';
 import { getDeviceName } from '@/domain/network/deviceList';
 import { useAction } from '@/hooks/useAction';
+import { openOfflinePrograms } from './openOfflinePrograms';
 
 interface RecentDeviceMenuProps {
   /** `null` closes the menu. */
@@ -35,7 +35,7 @@ export function RecentDeviceMenu({ device, onClose }: RecentDeviceMenuProps): Re
     {
       label: t('connect.row.editPrograms'),
       icon: Pencil,
-      onPress: () => router.navigate(`/offline/${encodeURIComponent(device.id)}`),
+      onPress: () => openOfflinePrograms(device.id),
     },
     { label: t('connect.forget.action'), icon: Trash2, isDestructive: true, onPress: () => confirmForget(device) },
   ];

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -29,7 +30,7 @@ export function useSignInErrorMessage(): (error: unknown, deviceName: string) =>
   );
 }
 
-/** Shows a failed sign-in as a toast with Retry, until the next request begins or Connect is left. */
+/** Shows a failed sign-in as a toast with the next step, until the next request begins or Connect is left. */
 export function useSignInFailureToast(): void {
   const { t } = useTranslation();
   const showToast = useToast();
@@ -39,8 +40,17 @@ export function useSignInFailureToast(): void {
   useEffect(() => {
     if (!failure) return;
     const controller = new AbortController();
-    const action = { label: t('common.retry'), onPress: failure.retry };
-    showToast({ tone: 'error', ...getMessage(failure.error, failure.name), action, signal: controller.signal });
+    const { error, request, retry } = failure;
+    // The phone keeps no hotspot password, so after a restart only the code on the box can join its network.
+    const needsScan =
+      request.origin === 'row' &&
+      request.target.connectionKind === 'hotspot' &&
+      error instanceof DeviceUnreachableError;
+    const scanAction = { label: t('connect.scan.action'), onPress: () => router.navigate('/scan') };
+    const nextStep = needsScan
+      ? { description: t('connect.failure.hotspot'), action: scanAction }
+      : { action: { label: t('common.retry'), onPress: retry } };
+    showToast({ tone: 'error', ...getMessage(error, request.name), ...nextStep, signal: controller.signal });
     return () => controller.abort();
   }, [failure, t, showToast, getMessage]);
 }

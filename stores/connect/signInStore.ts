@@ -29,7 +29,7 @@ interface SignInState {
   request: SignInRequest | null;
   isBusy: boolean;
   passwordPrompt: PasswordPrompt | null;
-  failure: { error: unknown; name: string; retry: () => void } | null;
+  failure: { error: unknown; request: SignInRequest; retry: () => void } | null;
   /** Replaces any request in progress. Never rejects: the outcome is in the state. */
   connect: (request: SignInRequest) => Promise<void>;
   /** Starts a request at its password prompt. The identity is verified when the password is submitted. */
@@ -103,7 +103,7 @@ export function createSignInStore({ http, session, discovery }: SignInStoreOptio
         } catch (error) {
           if (signal.aborted) return;
           const retry = request.retry ?? (() => void get().connect(request));
-          set({ ...IDLE, failure: { error, name: request.name, retry } });
+          set({ ...IDLE, failure: { error, request, retry } });
           request.onAbandoned?.();
         }
       },
