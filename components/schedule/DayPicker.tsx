@@ -19,7 +19,7 @@ export function DayPicker({ days, onChange }: { days: number[]; onChange: (days:
 
   return (
     <View role="group" aria-label={t('schedule.form.days')}>
-      <View className="-mx-1.5 flex-row">
+      <View className="-mx-2.5 flex-row">
         {WEEK_DAYS.map((day) => {
           const isChecked = days.includes(day);
           return (
@@ -29,7 +29,7 @@ export function DayPicker({ days, onChange }: { days: number[]; onChange: (days:
               aria-label={formatWeekday(day, 'long')}
               aria-checked={isChecked}
               onPress={() => onChange(WEEK_DAYS.filter((other) => (other === day ? !isChecked : days.includes(other))))}
-              className="h-11 flex-1 items-center justify-center px-0.5 active:opacity-70"
+              className="h-11 flex-1 items-center justify-center px-1 active:opacity-70"
             >
               <View
                 className={`aspect-square max-h-11 w-full max-w-11 items-center justify-center rounded-full ${isChecked ? 'bg-primary' : 'bg-raised'}`}

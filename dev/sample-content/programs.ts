@@ -1,6 +1,10 @@
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
 import type { ProgramContent } from '@/domain/program';
 
 const CANVAS = { canvasW: 640, canvasH: 360 };
+
+const getPastTimestamp = (dayCount: number): string => subDays(startOfDay(Date.now()), dayCount).toISOString();
 
 const ANALOG_CLOCK = {
   type: 'clock',
@@ -27,7 +31,7 @@ export const SUMMER_SALE_PROGRAM: ProgramContent = {
   id: 'summer-sale',
   name: 'Summer sale',
   ...CANVAS,
-  updatedAt: '2026-06-15T08:30:00.000Z',
+  updatedAt: getPastTimestamp(1),
   layers: [
     {
       id: 'summer-sale-video',
@@ -61,7 +65,7 @@ export const LUNCH_MENU_PROGRAM: ProgramContent = {
   id: 'lunch-menu',
   name: 'Lunch menu',
   ...CANVAS,
-  updatedAt: '2026-06-12T10:05:00.000Z',
+  updatedAt: getPastTimestamp(2),
   layers: [
     {
       id: 'lunch-menu-image',
@@ -96,7 +100,7 @@ export const NIGHT_CLOCK_PROGRAM: ProgramContent = {
   id: 'night-clock',
   name: 'Night clock',
   ...CANVAS,
-  updatedAt: '2026-06-10T19:45:00.000Z',
+  updatedAt: getPastTimestamp(4),
   layers: [
     { ...ANALOG_CLOCK, id: 'night-clock-analog', x: 30, y: 40, w: 280, h: 280, z: 0, clockFace: 'ticks' },
     {
@@ -119,7 +123,7 @@ export const HAPPY_HOUR_PROGRAM: ProgramContent = {
   id: 'happy-hour',
   name: 'Happy hour',
   ...CANVAS,
-  updatedAt: '2026-06-02T15:20:00.000Z',
+  updatedAt: getPastTimestamp(9),
   layers: [
     {
       ...TICKER,
