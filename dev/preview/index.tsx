@@ -8,6 +8,7 @@ import { ServicesContext } from '@/context/ServicesContext';
 import { DevicePage } from '../device-page/DevicePage';
 import { createBrowserServices } from '../services/browser/createBrowserServices';
 import './browserShims';
+import './fontScaleShim';
 import '../../global.css';
 
 const services = createBrowserServices();

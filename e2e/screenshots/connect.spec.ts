@@ -1,6 +1,7 @@
 import { BAR_TICKER_ID, LOBBY_WALL_ID, SHOP_WINDOW_ID } from '@/dev/fake-device/profiles';
 import { createReply } from '@/dev/services/node/simulatedNetwork';
 import { answerProbes, getDeviceRow, openConnect, scanCode } from '../support/connect';
+import { createEditorPage } from '../support/editorPage';
 import { expect, test } from './support';
 
 test('device list and sign-in', async ({ page, network, t, capture }) => {
@@ -46,6 +47,17 @@ test('lost and recent devices', async ({ page, network, t, capture, connectToDev
   await capture('connect-recent-no-wifi');
   await page.getByRole('button', { name: t('connect.row.options', { device: 'Shop window' }) }).click();
   await capture('connect-recent-menu');
+});
+
+test('a box lost during an edit', async ({ page, network, t, capture, connectToDevice, openTab }) => {
+  const editor = createEditorPage(page, t);
+  await connectToDevice(SHOP_WINDOW_ID);
+  await openTab('programs');
+  await editor.openProgram('Happy hour');
+  await editor.getField(t('editor.text.label')).fill('Quiz night');
+  network.getDevice(SHOP_WINDOW_ID).unplug();
+  await expect(editor.getButton(t('connect.loss.keepEditing'))).toBeVisible();
+  await capture('connect-lost-draft');
 });
 
 test('empty states', async ({ page, network, t, capture }) => {

@@ -1,3 +1,4 @@
+import { LOBBY_WALL } from '@/dev/fake-device/profiles';
 import { LUNCH_MENU_PROGRAM } from '@/dev/sample-content/programs';
 import { createEditorPage, getBox } from '../support/editorPage';
 import { expect, test } from './support';
@@ -88,6 +89,26 @@ test('a poster', async ({ page, t, network, connectToDevice, openTab, capture })
   await editor.getButton(t('editor.canvas.expand')).click();
   await capture('editor-17-poster-enlarged');
 });
+
+for (const resolution of [{ width: 64, height: 64 }, LOBBY_WALL.resolution]) {
+  const size = `${resolution.width}x${resolution.height}`;
+
+  test.describe(() => {
+    test.use({ networkOptions: { profiles: [{ ...LOBBY_WALL, password: null, resolution }] } });
+
+    test(`a canvas of ${size}`, async ({ page, t, connectToDevice, openTab, capture }) => {
+      const editor = createEditorPage(page, t);
+      await connectToDevice(LOBBY_WALL.id);
+      await openTab('programs');
+      await editor.createBlankProgram('Welcome');
+      for (const type of ['clock', 'scroll', 'text'] as const) await editor.addLayer(type);
+      await capture(`editor-${size}`);
+      await editor.getButton(t('common.save')).click();
+      await expect(editor.getButton(t('programs.menu.play'))).toBeVisible();
+      await capture(`editor-${size}-saved`);
+    });
+  });
+}
 
 test('changes from another phone', async ({ page, t, network, connectToDevice, openTab, capture }) => {
   const editor = createEditorPage(page, t);

@@ -11,15 +11,13 @@ test('Home on a wide screen', async ({ page, t, network, capture, connectToDevic
   await expect(page.getByTestId('program-view')).toBeVisible();
   await capture('home-scheduled');
 
-  await device
-    .createClient()
-    .playMedia({
-      mediaIds: ['sale', 'waves', 'coffee'],
-      mode: 'list',
-      scale: 'fit',
-      imageDurationSec: 60,
-      overridesSchedule: false,
-    });
+  await device.createClient().playMedia({
+    mediaIds: ['sale', 'waves', 'coffee'],
+    mode: 'list',
+    scale: 'fit',
+    imageDurationSec: 60,
+    overridesSchedule: false,
+  });
   await expect(page.getByRole('button', { name: t('home.nextItem') })).toBeVisible();
   await page.getByRole('button', { name: t('home.pause') }).click();
   await capture('home-list-paused');
@@ -49,6 +47,7 @@ test.describe(() => {
     ...SHOP_WINDOW,
     name: 'Poster by the north entrance, first floor',
     resolution: { width: 320, height: 1080 },
+    hasSampleContent: false,
   };
   test.use({ networkOptions: { profiles: [poster, BAR_TICKER] } });
 
