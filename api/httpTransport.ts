@@ -19,7 +19,7 @@ export interface DeviceRequest<Data> {
 
 export type SendRequest = <Data>(request: DeviceRequest<Data>) => Promise<Data>;
 
-export interface TransportOptions {
+interface TransportOptions {
   http: HttpService;
   address: DeviceAddress;
   getToken?: () => string | null;

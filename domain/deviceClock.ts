@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { MS_PER_MINUTE } from './timeUnits';
+
 export const deviceClockSchema = z.object({ epochMs: z.number(), timeZone: z.string(), utcOffsetMinutes: z.number() });
 export type DeviceClock = z.infer<typeof deviceClockSchema>;
 
@@ -11,7 +13,7 @@ export interface WeekTime {
 
 /** Returns milliseconds whose UTC fields read as the local wall-clock time of `clock`. */
 export function toWallClockMs({ epochMs, utcOffsetMinutes }: Omit<DeviceClock, 'timeZone'>): number {
-  return epochMs + utcOffsetMinutes * 60_000;
+  return epochMs + utcOffsetMinutes * MS_PER_MINUTE;
 }
 
 export function toWeekTime(wallClockMs: number): WeekTime {
@@ -30,7 +32,7 @@ export interface ClockDifference {
 
 /** Compares two readings taken at the same moment. */
 export function compareClocks(deviceClock: DeviceClock, phoneClock: DeviceClock): ClockDifference {
-  const minutes = (toWallClockMs(deviceClock) - toWallClockMs(phoneClock)) / 60_000;
+  const minutes = (toWallClockMs(deviceClock) - toWallClockMs(phoneClock)) / MS_PER_MINUTE;
   const aheadMinutes = Math.abs(minutes) < CLOCK_TOLERANCE_MINUTES ? 0 : Math.round(minutes);
   return { aheadMinutes, isMismatched: aheadMinutes !== 0 || deviceClock.timeZone !== phoneClock.timeZone };
 }

@@ -1,3 +1,4 @@
+import { clampNumber } from './clampNumber';
 import type { Frame, LayerOf, LayerType, ScrollPath } from './layer';
 import { DEFAULT_IMAGE_DURATION_SEC } from './playRequest';
 import type { ProgramContent } from './program';
@@ -46,9 +47,9 @@ function getDefaultFrame(type: LayerType, canvas: Canvas): Frame {
     case 'text':
       return isStrip
         ? centerFrame(canvas, canvasW / 2, canvasH)
-        : centerFrame(canvas, canvasW * 0.8, Math.min(canvasH, Math.max(shortSide * 0.4, 32)));
+        : centerFrame(canvas, canvasW * 0.8, clampNumber(shortSide * 0.4, 32, canvasH));
     case 'scroll': {
-      const h = isStrip ? canvasH : Math.min(canvasH, Math.max(Math.round(shortSide * 0.22), 24));
+      const h = isStrip ? canvasH : clampNumber(Math.round(shortSide * 0.22), 24, canvasH);
       return { x: 0, y: canvasH - h, w: canvasW, h };
     }
     case 'clock': {
@@ -68,7 +69,7 @@ function getLineFontSize({ h }: Frame): number {
 function getHeadlineFontSize(frame: Frame, text: string): number {
   const columnCount = text.length + (text.match(FULL_WIDTH_PATTERN)?.length ?? 0);
   const fittingSize = Math.floor(frame.w / ((columnCount + 1) * ESTIMATED_GLYPH_WIDTH_EM));
-  return Math.min(getLineFontSize(frame), Math.max(fittingSize, LEGIBLE_FONT_SIZE_PX));
+  return clampNumber(fittingSize, LEGIBLE_FONT_SIZE_PX, getLineFontSize(frame));
 }
 
 /** A ticker moves against its reading direction, so that its first word enters first. */

@@ -1,9 +1,7 @@
 import type { PlaybackSource } from './deviceStatus';
 import type { MediaItem } from './media';
-import { listProgramMediaIds, type ProgramContent } from './program';
+import { listProgramMediaIds, type ProgramLayers } from './program';
 import type { StoredProgram } from './programs/programRecord';
-
-type ProgramLayers = Pick<ProgramContent, 'layers'>;
 
 export interface DeletionPlan {
   deletableItems: MediaItem[];

@@ -1,6 +1,6 @@
 import type { PowerSetting } from './power';
 import type { ScheduleSlot } from './slot';
-import { END_OF_DAY } from './timeOfDay';
+import { END_OF_DAY, START_OF_DAY } from './timeOfDay';
 
 type TimeRange = Pick<ScheduleSlot, 'start' | 'end'>;
 
@@ -9,7 +9,7 @@ export function listOffRanges({ mode, onTime, offTime }: PowerSetting): TimeRang
   if (mode !== 'timed' || onTime === null || offTime === null) return [];
   if (offTime < onTime) return [{ start: offTime, end: onTime }];
   return [
-    { start: '00:00', end: onTime },
+    { start: START_OF_DAY, end: onTime },
     { start: offTime, end: END_OF_DAY },
   ];
 }

@@ -14,7 +14,7 @@ export const DEFAULT_PLAY_OPTIONS: PlayOptions = { scale: 'fit', imageDurationSe
 export type PlaySettings = Omit<PlayRequest, 'mediaIds'>;
 
 /** The state in which the Play sheet opens. Each mode has its own media. */
-export interface PlayDraft {
+interface PlayDraft {
   settings: PlaySettings;
   singleId: string | undefined;
   listIds: string[];

@@ -27,6 +27,12 @@ export interface Program extends ProgramContent {
   syncState: SyncState;
 }
 
-export function listProgramMediaIds({ layers }: Pick<ProgramContent, 'layers'>): string[] {
+export type ProgramLayers = Pick<ProgramContent, 'layers'>;
+
+export function countVideoLayers({ layers }: ProgramLayers): number {
+  return layers.filter(({ type }) => type === 'video').length;
+}
+
+export function listProgramMediaIds({ layers }: ProgramLayers): string[] {
   return [...new Set(layers.filter(isMediaLayer).flatMap((layer) => layer.mediaIds))];
 }

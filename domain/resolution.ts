@@ -7,7 +7,7 @@ export type Resolution = z.infer<typeof resolutionSchema>;
 
 export type LoadRange = Pick<DeviceInfo, 'maxWidth' | 'maxHeight' | 'maxPixels'>;
 
-export interface ResolutionViolation {
+interface ResolutionViolation {
   rule: 'minWidth' | 'minHeight' | 'maxWidth' | 'maxHeight' | 'maxPixels';
   limit: number;
 }

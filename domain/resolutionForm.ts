@@ -1,18 +1,10 @@
 import { z } from 'zod';
 import { findResolutionViolation, type LoadRange, type Resolution } from './resolution';
+import { parsePixelCount } from './typedValues';
 
-export interface ResolutionInput {
+interface ResolutionInput {
   width: string;
   height: string;
-}
-
-/** Reads a pixel count as people type it: "1920", " 1,920 ", "1.920", "1920 px", "１９２０". */
-export function parsePixelCount(text: string): number | null {
-  const digits = text
-    .normalize('NFKC')
-    .trim()
-    .replace(/\s*px$/i, '');
-  return /^(\d+|\d{1,3}([., ]\d{3})+)$/.test(digits) ? Number(digits.replace(/\D/g, '')) : null;
 }
 
 const pixelCountSchema = z

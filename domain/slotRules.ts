@@ -1,10 +1,11 @@
 import type { WeekTime } from './deviceClock';
 import type { ScheduleSlot } from './slot';
 import { MINUTES_PER_DAY, toMinuteOfDay, toTimeOfDay } from './timeOfDay';
+import { DAYS_PER_WEEK } from './timeUnits';
 
-const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
+const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
 
-export interface NextSlot {
+interface NextSlot {
   slot: ScheduleSlot;
   day: number;
   /** Wall-clock minutes, from 1 to a full week. */

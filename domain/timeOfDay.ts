@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const MINUTES_PER_DAY = 24 * 60;
+export const START_OF_DAY = '00:00';
 export const END_OF_DAY = '24:00';
 
 /** "HH:MM" from 00:00 to 23:59. */

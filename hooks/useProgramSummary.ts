@@ -3,8 +3,7 @@ import { isThisYear } from 'date-fns/isThisYear';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/context/FormatContext';
 import type { ProgramContent } from '@/domain/program';
-
-const DAYS_PER_WEEK = 7;
+import { DAYS_PER_WEEK } from '@/domain/timeUnits';
 
 /** "3 layers · edited Monday". */
 export function useProgramSummary({ layers, updatedAt }: ProgramContent): string {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createKeyedQueue } from '@/domain/keyedQueue';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 export class StorageWriteError extends Error {
@@ -29,14 +30,14 @@ interface RecordFormat<Data> {
 
 const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
 
-/** A collection of `{version, data}` JSON records, one key each. Writes to one id apply in call order. */
+/** A collection of `{version, data}` JSON records, one key each. Reads and writes of one id run in call order. */
 export function createRecordStorage<Data>(
   storage: KeyValueStorage,
   { path, version, schema }: RecordFormat<Data>,
 ): RecordStorage<Data> {
   const prefix = `${['dotcast', ...path].map(encodeURIComponent).join('/')}/`;
   const getKey = (id: string): string => prefix + encodeURIComponent(id);
-  const pendingWrites = new Map<string, Promise<unknown>>();
+  const runExclusive = createKeyedQueue();
 
   async function readRecord(id: string): Promise<RecordReadResult<Data>> {
     try {
@@ -50,7 +51,7 @@ export function createRecordStorage<Data>(
   }
 
   function enqueueWrite(id: string, applyWrite: () => Promise<void>): Promise<void> {
-    const result = Promise.resolve(pendingWrites.get(id)).then(async () => {
+    return runExclusive(id, async () => {
       const { state } = await readRecord(id);
       if (state === 'unreadable' || state === 'newer') {
         throw new StorageWriteError(`record ${getKey(id)} is ${state} and is kept untouched`);
@@ -59,11 +60,6 @@ export function createRecordStorage<Data>(
         throw new StorageWriteError(`write to key ${getKey(id)} failed`, { cause });
       });
     });
-    pendingWrites.set(
-      id,
-      result.catch(() => undefined),
-    );
-    return result;
   }
 
   return {
@@ -71,10 +67,7 @@ export function createRecordStorage<Data>(
       (await storage.getAllKeys())
         .filter((key) => key.startsWith(prefix))
         .map((key) => decodeURIComponent(key.slice(prefix.length))),
-    read: async (id) => {
-      await pendingWrites.get(id);
-      return readRecord(id);
-    },
+    read: (id) => runExclusive(id, () => readRecord(id)),
     // Parsing first guarantees that whatever is written can be read back.
     write: (id, data) =>
       enqueueWrite(id, async () => storage.setItem(getKey(id), JSON.stringify({ version, data: schema.parse(data) }))),

@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/context/FormatContext';
-
-const MINUTE_MS = 60_000;
+import { MS_PER_MINUTE } from '@/domain/timeUnits';
 
 /** Returns "Offline · seen 2 days ago", kept up to date, or `null` for a `lastSeenAt` of `null`. */
 export function useLastSeenText(lastSeenAt: string | null): string | null {
@@ -12,11 +11,11 @@ export function useLastSeenText(lastSeenAt: string | null): string | null {
 
   useEffect(() => {
     if (lastSeenAt === null) return;
-    const timer = setInterval(() => setNowMs(Date.now()), MINUTE_MS);
+    const timer = setInterval(() => setNowMs(Date.now()), MS_PER_MINUTE);
     return () => clearInterval(timer);
   }, [lastSeenAt]);
 
   if (lastSeenAt === null) return null;
-  if (nowMs - Date.parse(lastSeenAt) < MINUTE_MS) return t('connect.row.seenJustNow');
+  if (nowMs - Date.parse(lastSeenAt) < MS_PER_MINUTE) return t('connect.row.seenJustNow');
   return t('connect.row.lastSeen', { timeAgo: formatTimeAgo(lastSeenAt) });
 }

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
-import { clampNumber } from '@/domain/editor/frame';
+
+import { clampNumber } from '@/domain/clampNumber';
 
 /** In points. Part of the next item shows, as a sign that the row scrolls. */
 const ITEM_MARGIN = 28;

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { colors } from '@/constants/theme';
 import { useConnection } from '@/context/ConnectionContext';
 import { useFormat } from '@/context/FormatContext';
+import { clampNumber } from '@/domain/clampNumber';
 import type { MediaItem } from '@/domain/media';
 import { DEFAULT_MEDIA_QUERY, queryMedia } from '@/domain/mediaQuery';
 import { useAction } from '@/hooks/useAction';
@@ -37,7 +38,7 @@ export function MediaGrid({ kind, maxColumnCount, renderTile, onUpload }: MediaG
   const [query, setQuery] = useState({ ...DEFAULT_MEDIA_QUERY, kind: kind ?? DEFAULT_MEDIA_QUERY.kind });
   const matches = useMemo(() => queryMedia(items ?? [], query, language), [items, query, language]);
   const fittingColumnCount = Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH);
-  const columnCount = Math.min(Math.max(fittingColumnCount, MIN_COLUMN_COUNT), maxColumnCount);
+  const columnCount = clampNumber(fittingColumnCount, MIN_COLUMN_COUNT, maxColumnCount);
 
   const refreshControl = (
     <RefreshControl

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { DrawableProgram } from '@/components/renderer/ProgramView';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { Icon } from '@/components/ui/Icon';
+import { clampNumber } from '@/domain/clampNumber';
 import { TEMPLATE_IDS, type TemplateId } from '@/domain/programs/templates';
 import type { Resolution } from '@/domain/resolution';
 import { ProgramThumbnail } from './ProgramThumbnail';
@@ -35,7 +36,7 @@ export function TemplatePicker({ resolution, getDesign, value, onChange }: Templ
   const columnCount = getColumnCount(aspectRatio);
   const cardWidth = Math.floor((gridWidth - CARD_GAP * (columnCount - 1)) / columnCount);
   const pictureWidth = cardWidth - CARD_INSET;
-  const pictureHeight = Math.min(Math.max(pictureWidth / aspectRatio, MIN_PICTURE_HEIGHT), MAX_PICTURE_HEIGHT);
+  const pictureHeight = clampNumber(pictureWidth / aspectRatio, MIN_PICTURE_HEIGHT, MAX_PICTURE_HEIGHT);
 
   return (
     <View

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { MAX_CONTENT_WIDTH } from '@/constants/theme';
+import { clampNumber } from '@/domain/clampNumber';
 import type { Canvas } from '@/domain/layerDefaults';
 
 const LIST_PADDING = 10;
@@ -33,5 +34,5 @@ export function useRowLayout({ canvasW, canvasH }: Canvas): RowLayout {
 
   const isNarrow = windowWidth / fontScale < NARROW_WINDOW_WIDTH;
   const width = isNarrow ? NARROW_THUMBNAIL_WIDTH : Math.round(contentWidth * 0.39);
-  return { isStacked: false, width, maxHeight: Math.min(Math.max(width / aspectRatio, (width * 9) / 16), width) };
+  return { isStacked: false, width, maxHeight: clampNumber(width / aspectRatio, (width * 9) / 16, width) };
 }

@@ -2,6 +2,7 @@ import { useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { colors } from '@/constants/theme';
+import { clampNumber } from '@/domain/clampNumber';
 import type { SlotDraft } from '@/domain/schedule/slotDraft';
 import { listDaySlots } from '@/domain/schedule/weekLayout';
 import type { ScheduleSlot } from '@/domain/slot';
@@ -52,7 +53,7 @@ export function DayColumn(props: DayColumnProps): ReactNode {
   function reportPressedTime({ nativeEvent: { pageY } }: GestureResponderEvent): void {
     columnRef.current?.measure((_x, _y, _width, height, _pageX, columnPageY) => {
       const minuteOfDay = Math.floor(((pageY - columnPageY) / height) * MINUTES_PER_DAY);
-      onPressTime(day, Math.max(0, Math.min(minuteOfDay, MINUTES_PER_DAY - 1)));
+      onPressTime(day, clampNumber(minuteOfDay, 0, MINUTES_PER_DAY - 1));
     });
   }
 

@@ -2,8 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { getEndForStart, toEndTime } from '@/domain/schedule/slotForm';
-import { START_OF_DAY } from '@/domain/schedule/weekLayout';
-import { END_OF_DAY } from '@/domain/timeOfDay';
+import { END_OF_DAY, START_OF_DAY } from '@/domain/timeOfDay';
 import { MAX_CHROME_FONT_SCALE, Text } from '../ui/Text';
 import { TimeField } from '../ui/TimeField';
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { colors, MOTION_DURATION_MS } from '@/constants/theme';
+import { clampNumber } from '@/domain/clampNumber';
 
 interface ProgressBarProps {
   label: string;
@@ -11,7 +12,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ label, fraction, color = 'accent' }: ProgressBarProps): ReactNode {
-  const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
+  const percent = Math.round(clampNumber(fraction, 0, 1) * 100);
 
   return (
     <View

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { toWallClockMs, toWeekTime, type DeviceClock } from '@/domain/deviceClock';
 import { MINUTES_PER_DAY, timeOfDaySchema, toMinuteOfDay } from '@/domain/timeOfDay';
+import { MS_PER_MINUTE } from '@/domain/timeUnits';
 import type { ControlCommand } from '../fake-device/control/controlProtocol';
 
 const DAY_NAMES = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
@@ -18,7 +19,7 @@ function parseWeekTime(text: string, clock: DeviceClock): number | null {
   if (day === 0 || time === undefined) return null;
   const current = toWeekTime(toWallClockMs(clock));
   const minuteDifference = (day - current.day) * MINUTES_PER_DAY + toMinuteOfDay(time) - current.minuteOfDay;
-  return (Math.floor(clock.epochMs / 60_000) + minuteDifference) * 60_000;
+  return (Math.floor(clock.epochMs / MS_PER_MINUTE) + minuteDifference) * MS_PER_MINUTE;
 }
 
 const CLOCK_FORMAT = new Intl.DateTimeFormat('en-GB', { dateStyle: 'full', timeStyle: 'medium', timeZone: 'UTC' });

@@ -8,7 +8,7 @@ import { parseJson } from './parseJson';
 
 const probeSchema = z.object({ type: z.literal('probe'), protocolVersion: z.literal(PROTOCOL_VERSION) });
 
-export interface DiscoveryResponder {
+interface DiscoveryResponder {
   port: number;
   close: () => void;
 }

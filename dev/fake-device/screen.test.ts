@@ -1,8 +1,7 @@
+import { MS_PER_MINUTE } from '@/domain/timeUnits';
 import { setUpFakeNetwork } from '@/tests/support/fakeNetwork';
 import { HAPPY_HOUR_PROGRAM } from '../sample-content/programs';
 import { SHOP_WINDOW, SHOP_WINDOW_ID } from './profiles';
-
-const MINUTE_MS = 60_000;
 
 const getNetwork = setUpFakeNetwork({ profiles: [SHOP_WINDOW], getNowMs: () => 0 });
 
@@ -62,7 +61,7 @@ describe('slots', () => {
 describe('on-demand play', () => {
   test('at 11:55 overrides the current slot until the next starts at 12:00', async () => {
     await playMedia(['sale']);
-    device.advanceTime(5 * MINUTE_MS - 1);
+    device.advanceTime(5 * MS_PER_MINUTE - 1);
     expect(getScreenName()).toBe('Sale.png');
     device.advanceTime(1);
     expect(getScreenName()).toBe('Lunch menu');
@@ -70,7 +69,7 @@ describe('on-demand play', () => {
 
   test('with overridesSchedule outlasts the next slot start', async () => {
     await playMedia(['sale'], true);
-    device.advanceTime(10 * MINUTE_MS);
+    device.advanceTime(10 * MS_PER_MINUTE);
     expect(getScreenName()).toBe('Sale.png');
   });
 
@@ -117,7 +116,7 @@ describe('a preview', () => {
 
   test.each([
     ['on stop', () => client.stopPlayback('preview')],
-    ['after 5 minutes', () => device.advanceTime(5 * MINUTE_MS)],
+    ['after 5 minutes', () => device.advanceTime(5 * MS_PER_MINUTE)],
     ['at the next play request', () => playMedia(['sale'])],
     ['on a restart', () => device.restart()],
   ])('ends %s', async (_description, endPreview) => {
@@ -148,7 +147,7 @@ describe('a list', () => {
 
   test('that is paused gives way to a slot that plays', async () => {
     await client.pausePlayback();
-    device.advanceTime(5 * MINUTE_MS);
+    device.advanceTime(5 * MS_PER_MINUTE);
     expect(getPlayback()).toMatchObject({ currentName: 'Lunch menu', playing: true });
   });
 

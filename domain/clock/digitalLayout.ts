@@ -1,5 +1,5 @@
 import type { LayerOf } from '../layer';
-import { HOUR_MS } from './clockTime';
+import { MS_PER_HOUR } from '../timeUnits';
 
 type ClockLayer = LayerOf<'clock'>;
 
@@ -45,7 +45,7 @@ export function getTimeDigits(wallClockMs: number, hourFormat: ClockLayer['hourF
 /** Returns the start of the hour. The layout is constant within an hour. */
 export function getHourStartMs(wallClockMs: number): number {
   'worklet';
-  return Math.floor(wallClockMs / HOUR_MS) * HOUR_MS;
+  return Math.floor(wallClockMs / MS_PER_HOUR) * MS_PER_HOUR;
 }
 
 /** Lays out the time from left to right at font size 1, with the digits centred on y = 0. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { isMediaLayer, type Layer, type LayerOf, type LayerType } from '../layer';
 import { MAX_LAYER_COUNT } from '../limits';
-import { programContentSchema } from '../program';
+import { countVideoLayers, programContentSchema } from '../program';
 import { clampFrame } from './frame';
 import { followScrollDefaults } from './scrollDefaults';
 
@@ -40,8 +40,8 @@ export function findExceededLimit(
   maxVideoLayers: number | null,
 ): 'layerCount' | 'videoLayerCount' | null {
   if (design.layers.length >= MAX_LAYER_COUNT) return 'layerCount';
-  const videoLayerCount = design.layers.filter((layer) => layer.type === 'video').length;
-  return type === 'video' && maxVideoLayers !== null && videoLayerCount >= maxVideoLayers ? 'videoLayerCount' : null;
+  const isAtVideoLimit = maxVideoLayers !== null && countVideoLayers(design) >= maxVideoLayers;
+  return type === 'video' && isAtVideoLimit ? 'videoLayerCount' : null;
 }
 
 /** A picture goes behind the text and clocks, which it would otherwise hide. Any other layer goes in front. */

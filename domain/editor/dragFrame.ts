@@ -1,6 +1,7 @@
+import { clampNumber } from '../clampNumber';
 import type { Frame } from '../layer';
 import type { Canvas } from '../layerDefaults';
-import { clampNumber, MIN_LAYER_SIZE_PX } from './frame';
+import { MIN_LAYER_SIZE_PX } from './frame';
 
 /** The edge that a handle moves along one axis: -1 is the left or top, 1 the right or bottom, 0 neither. */
 type HandleSide = -1 | 0 | 1;

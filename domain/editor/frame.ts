@@ -1,3 +1,4 @@
+import { clampNumber } from '../clampNumber';
 import type { Frame } from '../layer';
 import type { Canvas } from '../layerDefaults';
 
@@ -5,11 +6,6 @@ export const MIN_LAYER_SIZE_PX = 8;
 
 export const ALIGNMENTS = ['left', 'center', 'right', 'top', 'middle', 'bottom'] as const;
 export type Alignment = (typeof ALIGNMENTS)[number];
-
-export function clampNumber(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 export function getFrame({ x, y, w, h }: Frame): Frame {
   'worklet';

@@ -1,6 +1,6 @@
+import { clampNumber } from '../clampNumber';
 import type { Frame } from '../layer';
 import type { Canvas } from '../layerDefaults';
-import { clampNumber } from './frame';
 
 /** Free space around the fitted canvas, in points. It keeps the handles of a full-size layer in view. */
 const VIEWPORT_PADDING = 16;
@@ -109,5 +109,5 @@ export function getCloseUpCamera({ x, y, w, h }: Frame, viewport: Viewport): Cam
 /** Returns the height that shows `canvas` across `width`, with room to zoom into a strip, up to `maxHeight`. */
 export function getViewportHeight({ canvasW, canvasH }: Canvas, width: number, maxHeight: number): number {
   const fittedHeight = ((width - 2 * VIEWPORT_PADDING) * canvasH) / canvasW + 2 * VIEWPORT_PADDING;
-  return Math.round(Math.min(Math.max(fittedHeight, MIN_VIEWPORT_HEIGHT), maxHeight));
+  return Math.round(clampNumber(fittedHeight, MIN_VIEWPORT_HEIGHT, maxHeight));
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MIN_RESOLUTION_PX } from '../limits';
 import { programNameSchema } from '../program';
 import type { Resolution } from '../resolution';
-import { parsePixelCount } from '../resolutionForm';
+import { parsePixelCount } from '../typedValues';
 
 /** Bounds a canvas that is chosen without a device, whose load range is unknown. */
 export const MAX_CANVAS_SIDE_PX = 8192;

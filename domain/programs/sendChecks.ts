@@ -1,10 +1,9 @@
-import { listProgramMediaIds, type ProgramContent } from '../program';
+import { countVideoLayers, listProgramMediaIds, type ProgramLayers } from '../program';
 
 /** Why a device would refuse a program. */
 export type SendProblem =
   { kind: 'missingMedia'; mediaIds: string[] } | { kind: 'tooManyVideoLayers'; maxVideoLayers: number };
 
-type ProgramLayers = Pick<ProgramContent, 'layers'>;
 type MediaIndex = ReadonlyMap<string, unknown>;
 
 export function listMissingMediaIds(program: ProgramLayers, mediaById: MediaIndex): string[] {
@@ -18,6 +17,5 @@ export function findSendProblem(
 ): SendProblem | null {
   const mediaIds = listMissingMediaIds(program, mediaById);
   if (mediaIds.length > 0) return { kind: 'missingMedia', mediaIds };
-  const videoLayerCount = program.layers.filter(({ type }) => type === 'video').length;
-  return videoLayerCount > maxVideoLayers ? { kind: 'tooManyVideoLayers', maxVideoLayers } : null;
+  return countVideoLayers(program) > maxVideoLayers ? { kind: 'tooManyVideoLayers', maxVideoLayers } : null;
 }

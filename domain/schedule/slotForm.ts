@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { ScheduleSlot } from '../slot';
-import { END_OF_DAY, MINUTES_PER_DAY, timeOfDaySchema, toMinuteOfDay, toTimeOfDay } from '../timeOfDay';
-import { listDaySlots, START_OF_DAY } from './weekLayout';
+import { END_OF_DAY, MINUTES_PER_DAY, START_OF_DAY, timeOfDaySchema, toMinuteOfDay, toTimeOfDay } from '../timeOfDay';
+import { listDaySlots } from './weekLayout';
 
 const DEFAULT_START_MINUTE = 9 * 60;
 const DEFAULT_DURATION_MINUTES = 60;

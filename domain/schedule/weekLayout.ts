@@ -1,7 +1,6 @@
 import type { ScheduleSlot } from '../slot';
 import { MINUTES_PER_DAY, toMinuteOfDay } from '../timeOfDay';
 
-export const START_OF_DAY = '00:00';
 export const WEEK_DAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** Lists the slots of one day by start time. */

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { LayerType } from '@/domain/layer';
 import { expect } from './fixtures';
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { RequestCancelledError } from '@/api/errors';
+import { createKeyedQueue } from '@/domain/keyedQueue';
 import { isOnDevice, type ProgramRecord } from '@/domain/programs/programRecord';
 import type { Services } from '@/services/services';
 import { createProgramStorage } from '@/storage/programStorage';
@@ -13,7 +14,6 @@ import { pullPrograms } from './pullPrograms';
 import { deleteFromDevice, sendProgram } from './pushProgram';
 import { createRecordTable, type RecordTable } from './recordTable';
 import type { SyncContext } from './syncContext';
-import { createKeyedQueue } from './taskQueues';
 
 /** A reload shows one screenful at once and the rest in groups, so that 500 programs do not cost 500 renders. */
 const FIRST_GROUP_SIZE = 8;

@@ -3,7 +3,7 @@ import { hasReplyCode, NotPlayerError } from '@/api/errors';
 import { isOnDevice } from '@/domain/programs/programRecord';
 import { applyAbsence, applyDeviceContent, applyStorageId } from '@/domain/programs/syncRules';
 import { getStorageId, type SyncContext } from './syncContext';
-import { runInBatches } from './taskQueues';
+import { runInBatches } from './runInBatches';
 
 type ProgressListener = (fetchedCount: number, totalCount: number) => void;
 

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
+import { createKeyedQueue } from '@/domain/keyedQueue';
 import type { ProgramRecord } from '@/domain/programs/programRecord';
 import type { RecordStorage } from '@/storage/recordStorage';
-import { createKeyedQueue } from './taskQueues';
 
 /** Returns the next record, or `null` for none. */
 type RecordTransition = (record: ProgramRecord | undefined) => ProgramRecord | null;

@@ -1,6 +1,6 @@
+import type { RunExclusive } from '@/domain/keyedQueue';
 import type { Connection } from '../session/connection';
 import type { RecordTable } from './recordTable';
-import type { RunExclusive } from './taskQueues';
 
 /** What an exchange with the device works on. */
 export interface SyncContext {

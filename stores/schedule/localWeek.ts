@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createKeyedQueue } from '@/domain/keyedQueue';
 import { EMPTY_WEEK_RECORD, type DeviceWeek, type WeekRecord } from '@/domain/schedule/weekSync';
 import type { WeekStorage } from '@/storage/weekStorage';
-import { createKeyedQueue } from '../programs/taskQueues';
 
 export interface LocalWeekState {
   record: WeekRecord;

@@ -1,12 +1,12 @@
 import type { DeviceClient } from '@/api/deviceClient';
 import { hasReplyCode } from '@/api/errors';
+import { createKeyedQueue } from '@/domain/keyedQueue';
 import { getWeekChange, isSameWeek, listSlotProgramIds, type WeekChange } from '@/domain/schedule/weekEdits';
 import { adoptDeviceWeek, hasWeekConflict, reconcileWeek, type DeviceWeek } from '@/domain/schedule/weekSync';
 import type { ScheduleSlot } from '@/domain/slot';
 import type { Connection } from '../session/connection';
 import type { LocalWeek } from './localWeek';
 import { readDeviceWeek } from './readDeviceWeek';
-import { createKeyedQueue } from '../programs/taskQueues';
 
 const MAX_SEND_ATTEMPT_COUNT = 3;
 

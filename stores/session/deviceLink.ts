@@ -9,7 +9,7 @@ const MAX_FAILURE_COUNT = 3;
 /** Added to the restart duration that a device announces. */
 const RESTART_GRACE_MS = 30_000;
 
-export type LinkPhase = 'connected' | 'reconnecting' | 'restarting';
+type LinkPhase = 'connected' | 'reconnecting' | 'restarting';
 export type LossReason = 'unreachable' | 'passwordRequired' | 'wrongDevice';
 
 interface LinkState {

@@ -44,7 +44,7 @@ const fieldsArbitrary = fc.record({
   imageDurationSec: fc.integer({ min: 1, max: 3600 }),
 });
 
-export type Edit = (design: Design) => Design;
+type Edit = (design: Design) => Design;
 
 function editLayerAt(index: number, edit: (design: Design, layer: Layer) => Design): Edit {
   return (design) => {

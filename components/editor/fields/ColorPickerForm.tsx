@@ -5,7 +5,7 @@ import ColorPicker, { HueSlider, Panel1, type ColorFormatsObject, type ColorPick
 import { SheetContent } from '@/components/ui/SheetContent';
 import { TextField } from '@/components/ui/TextField';
 import { radii } from '@/constants/theme';
-import { parseHexColor } from '@/domain/editor/typedValues';
+import { parseHexColor } from '@/domain/typedValues';
 
 /** The share of the window's height. The sheet leaves the canvas in view. */
 const PANEL_HEIGHT_RATIO = 0.2;

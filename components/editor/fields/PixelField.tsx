@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useEditorStore } from '@/context/EditorContext';
-import { clampNumber } from '@/domain/editor/frame';
-import { parsePixels } from '@/domain/editor/typedValues';
+import { clampNumber } from '@/domain/clampNumber';
+import { parseRoundedPixels } from '@/domain/typedValues';
 import { PanelTextField } from './PanelTextField';
 
 interface PixelFieldProps {
@@ -29,7 +29,7 @@ export function PixelField({ label, value, min, max, onCommit, className }: Pixe
 
   function commitText(text: string): void {
     setTypedText(null);
-    const pixels = parsePixels(text);
+    const pixels = parseRoundedPixels(text);
     if (pixels === null) return setRejection(text.trim() ? { value, message: t('editor.pixels.notNumber') } : null);
     const clamped = clampNumber(pixels, min, max);
     if (clamped !== pixels) {

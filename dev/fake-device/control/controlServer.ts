@@ -7,7 +7,7 @@ import { LOOPBACK_IP } from '../profiles';
 import { relayDatagrams } from './datagramRelay';
 import { createDevicePageRoutes } from './devicePageRoutes';
 
-export interface ControlServer {
+interface ControlServer {
   port: number;
   close: () => Promise<void>;
 }

@@ -1,8 +1,7 @@
 import { toWallClockMs, type DeviceClock } from '@/domain/deviceClock';
+import { MS_PER_MINUTE } from '@/domain/timeUnits';
 import { ReplyError } from './replyError';
 import type { DeviceState } from './state';
-
-export const MS_PER_MINUTE = 60_000;
 
 export interface Clock {
   /** Measures durations; `setTime` does not affect it. */

@@ -1,7 +1,8 @@
 import { toWeekTime } from '@/domain/deviceClock';
 import { MIN_LIST_ITEM_COUNT } from '@/domain/playRequest';
 import { findNextSlot } from '@/domain/slotRules';
-import { MS_PER_MINUTE, type Clock } from './clock';
+import { MS_PER_MINUTE } from '@/domain/timeUnits';
+import type { Clock } from './clock';
 import type { DeviceState } from './state';
 
 function getNextSlotStartMs({ slots }: DeviceState, clock: Clock): number | null {

@@ -1,7 +1,7 @@
 import type { Clock } from './clock';
 
 /** The play time of the current source, which stands still during a pause. */
-export interface Playhead {
+interface Playhead {
   isPaused: () => boolean;
   getPositionMs: () => number;
   setPositionMs: (positionMs: number) => void;

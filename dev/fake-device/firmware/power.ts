@@ -1,7 +1,8 @@
 import { toWeekTime } from '@/domain/deviceClock';
 import { isWithinOnHours, type PowerSetting } from '@/domain/power';
 import { MINUTES_PER_DAY, toMinuteOfDay, toTimeOfDay } from '@/domain/timeOfDay';
-import { MS_PER_MINUTE, type Clock } from './clock';
+import { MS_PER_MINUTE } from '@/domain/timeUnits';
+import type { Clock } from './clock';
 import type { DeviceState } from './state';
 
 function getNextTransitionMs({ mode, onTime, offTime }: PowerSetting, wallMinuteMs: number): number | null {

@@ -1,7 +1,8 @@
 import { rmSync, truncateSync, writeFileSync } from 'node:fs';
 import isEqual from 'fast-deep-equal';
 import type { MediaItem, UploadMetadata } from '@/domain/media';
-import { MS_PER_MINUTE, type Clock } from './clock';
+import { MS_PER_MINUTE } from '@/domain/timeUnits';
+import type { Clock } from './clock';
 import { findMedia } from './lookup';
 import type { MediaLibrary } from './mediaLibrary';
 import { ReplyError } from './replyError';

@@ -1,6 +1,6 @@
 import type { LifecycleService } from '@/services/lifecycle';
 
-export interface FakeLifecycle extends LifecycleService {
+interface FakeLifecycle extends LifecycleService {
   setForeground: (isForeground: boolean) => void;
 }
 

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
-export interface MemoryStorage extends KeyValueStorage {
+interface MemoryStorage extends KeyValueStorage {
   entries: Map<string, string>;
   /** While set, writes and removals reject as they do on a full phone. */
   isWriteFailing: boolean;

@@ -1,4 +1,4 @@
-import { parseHexColor, parsePixels } from './typedValues';
+import { parseHexColor, parsePixelCount, parseRoundedPixels } from './typedValues';
 
 test.each([
   [' 120 ', 120],
@@ -20,8 +20,19 @@ test.each([
   ['1e3', null],
   ['50%', null],
   ['1.2.3', null],
-])('parsePixels reads %j as %s', (text, expected) => {
-  expect(parsePixels(text)).toBe(expected);
+])('parseRoundedPixels reads %j as %s', (text, expected) => {
+  expect(parseRoundedPixels(text)).toBe(expected);
+});
+
+test.each(['1920', ' 1920 ', '1,920', '1.920', '1 920', '1920 px', '01920', '１９２０', '١٩٢٠'])(
+  '"%s" is the pixel count 1920',
+  (text) => {
+    expect(parsePixelCount(text)).toBe(1920);
+  },
+);
+
+test.each(['', '19.2', '-64', '1e3', '640x360', 'wide'])('"%s" is not a pixel count', (text) => {
+  expect(parsePixelCount(text)).toBeNull();
 });
 
 test.each([

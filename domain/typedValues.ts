@@ -9,14 +9,26 @@ function normalizeText(text: string): string {
   return text.normalize('NFKC').replace(/\s/g, '').toLowerCase();
 }
 
-/** Reads "120", "120 px", "1,024", "1.024" or "12,5" as a whole number of pixels. Returns `null` for other text. */
-export function parsePixels(text: string): number | null {
+/** Reads "120", "120 px", "1,024", "1.024" or "12,5". Returns `null` for other text. */
+function parseLength(text: string): number | null {
   const digits = normalizeText(text)
     .replace(EASTERN_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16))
     .replace('\u2212', '-')
     .replace(/px$/, '');
   if (GROUPED_PATTERN.test(digits)) return Number(digits.replace(/[.,]/g, ''));
-  return DECIMAL_PATTERN.test(digits) ? Math.round(Number(digits.replace(',', '.'))) : null;
+  return DECIMAL_PATTERN.test(digits) ? Number(digits.replace(',', '.')) : null;
+}
+
+/** Reads a layer's position or size, rounded to whole pixels. */
+export function parseRoundedPixels(text: string): number | null {
+  const length = parseLength(text);
+  return length === null ? null : Math.round(length);
+}
+
+/** Reads a side of a screen or a canvas. A fraction or a negative number is a typing error there, and gives `null`. */
+export function parsePixelCount(text: string): number | null {
+  const length = parseLength(text);
+  return length !== null && Number.isInteger(length) && length >= 0 ? length : null;
 }
 
 /** Reads "#FFAA00", "ffaa00" or "#fa0" as lower-case `#rrggbb`. Returns `null` for other text. */
