@@ -13,6 +13,8 @@ interface DraftsState {
   unwrittenIds: ReadonlySet<string>;
   /** Applies at once and writes in the background. `null` removes the draft. */
   setDraft: (programId: string, draft: Draft | null) => void;
+  /** Applies only once storage has accepted `draft`, and otherwise rejects with `StorageWriteError`. */
+  commitDraft: (programId: string, draft: Draft) => Promise<void>;
 }
 
 export type DraftsStore = StoreApi<DraftsState>;
@@ -65,6 +67,11 @@ export function createDraftsStore({ services, deviceId, programs }: DraftsStoreO
       else draftsById.delete(programId);
       set({ draftsById });
       void writeLatestDraft(programId);
+    },
+    commitDraft: async (programId, draft) => {
+      await whenLoaded;
+      await records.write(programId, draft);
+      set({ draftsById: new Map(get().draftsById).set(programId, draft) });
     },
   }));
 

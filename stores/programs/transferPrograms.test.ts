@@ -31,6 +31,19 @@ test('a move takes the draft along', async () => {
   expect(target.drafts.getState().draftsById.get('new')?.design).toMatchObject({ canvasW: 1024, layers: [] });
 });
 
+test('a move whose draft cannot be written leaves the program and its draft in the source', async () => {
+  const { phone, transfer } = await prepareMove();
+  const base = createTextProgram('new');
+  phone.workspace.drafts.getState().setDraft('new', { base, design: { ...base, layers: [] } });
+  const { storage } = phone.services;
+  const { setItem } = storage;
+  storage.setItem = (key, value) =>
+    key.startsWith('dotcast/drafts/') ? Promise.reject(new Error('disk is full')) : setItem(key, value);
+  await expect(moveProgram(transfer)).rejects.toThrow(StorageWriteError);
+  expect(phone.listNames()).toEqual(['new']);
+  expect(phone.workspace.drafts.getState().draftsById.has('new')).toBe(true);
+});
+
 test('repeating an interrupted move makes no second program', async () => {
   const { phone, target, transfer } = await prepareMove();
   jest.spyOn(phone.services.storage, 'removeItem').mockRejectedValueOnce(new Error('disk is full'));

@@ -48,7 +48,7 @@ export async function moveProgram(transfer: Transfer): Promise<void> {
   const draft = source.drafts.getState().draftsById.get(programId);
   if (draft) {
     const [base, design] = [rescaleProgram(draft.base, resolution), rescaleProgram(draft.design, resolution)];
-    target.drafts.getState().setDraft(programId, { ...draft, base, design });
+    await target.drafts.getState().commitDraft(programId, { ...draft, base, design });
   }
   await source.programs.getState().deleteProgram(programId);
 }
