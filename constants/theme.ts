@@ -8,6 +8,13 @@ export const MOTION_DURATION_MS = 200;
 /** Content is centred at this width on a tablet. */
 export const MAX_CONTENT_WIDTH = 720;
 
+/** Props of a `RefreshControl`: iOS reads the first, and Android the other two. */
+export const refreshControlColors = {
+  tintColor: colors.secondary,
+  colors: [colors.link],
+  progressBackgroundColor: colors.raised,
+};
+
 export const navigationTheme: Theme = {
   ...DarkTheme,
   colors: {

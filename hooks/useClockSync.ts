@@ -22,16 +22,13 @@ interface ClockSync extends ClockDifference {
 
 export function useClockSync(): ClockSync {
   const { t } = useTranslation();
-  const { formatTime, formatWeekday } = useFormat();
+  const { formatWeekdayTime } = useFormat();
   const showDialog = useDialog();
   const { status } = useConnection();
   const timeZone = useCalendars()[0].timeZone ?? 'UTC';
   const zone = useStatus(({ clock }) => clock.timeZone);
   const { day, minuteOfDay } = useDeviceWeekTime();
-  const time = t('common.time.weekdayTime', {
-    weekday: formatWeekday(day, 'short'),
-    time: formatTime(toTimeOfDay(minuteOfDay)),
-  });
+  const time = formatWeekdayTime(day, toTimeOfDay(minuteOfDay));
 
   const difference = useStore(
     status,

@@ -1,28 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { useOptionalConnection } from '@/context/ConnectionContext';
 import { useDialog } from '@/context/DialogContext';
-import { useFormat } from '@/context/FormatContext';
 import { useToast } from '@/context/ToastContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { getOnScreenProgramId } from '@/domain/programs/onScreen';
 import type { StoredProgram } from '@/domain/programs/programRecord';
-import type { ScheduleSlot } from '@/domain/slot';
+import { useSlotText } from './useSlotText';
 
 const MAX_LISTED_SLOT_COUNT = 6;
 
 /** Returns a function that asks, names the program's slots, and deletes. It resolves to whether the program is gone. */
 export function useDeleteProgram(): (programId: string) => Promise<boolean> {
   const { t } = useTranslation();
-  const { formatTime, formatWeekday } = useFormat();
+  const { formatTimes } = useSlotText();
   const { programs, schedule } = useWorkspace();
   const connection = useOptionalConnection();
   const showDialog = useDialog();
   const showToast = useToast();
-
-  function describeSlot({ days, start, end }: ScheduleSlot): string {
-    const dayNames = days.map((day) => formatWeekday(day, 'short')).join(t('common.listSeparator'));
-    return `${dayNames} · ${formatTime(start)}–${formatTime(end)}`;
-  }
 
   function describeEffects({ id, isOnDevice }: StoredProgram): string {
     const paragraphs: string[] = [t(isOnDevice ? 'programs.delete.fromBoth' : 'programs.delete.fromPhone')];
@@ -30,7 +24,7 @@ export function useDeleteProgram(): (programId: string) => Promise<boolean> {
       paragraphs.push(t('programs.delete.onScreen'));
     }
     const { slots, deviceSlots } = schedule.getState();
-    const lines = [...new Set([...slots, ...deviceSlots].filter((slot) => slot.programId === id).map(describeSlot))];
+    const lines = [...new Set([...slots, ...deviceSlots].filter((slot) => slot.programId === id).map(formatTimes))];
     if (lines.length > 0) {
       const heading = t('programs.delete.slots', { count: lines.length });
       const ellipsis = lines.length > MAX_LISTED_SLOT_COUNT ? ['…'] : [];

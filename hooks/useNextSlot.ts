@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useFormat } from '@/context/FormatContext';
-import { useWorkspace } from '@/context/WorkspaceContext';
 import type { ScheduleSlot } from '@/domain/slot';
 import { findNextSlot } from '@/domain/slotRules';
 import { MINUTES_PER_DAY } from '@/domain/timeOfDay';
 import { useDeviceWeekTime } from './useDeviceWeekTime';
+import { usePrograms } from './usePrograms';
+import { useSchedule } from './useSchedule';
 
 interface UpcomingSlot {
   slot: ScheduleSlot;
@@ -17,19 +17,17 @@ interface UpcomingSlot {
 /** The next slot to start in the week that the device runs. */
 export function useNextSlot(): UpcomingSlot | null {
   const { t } = useTranslation();
-  const { formatTime, formatWeekday } = useFormat();
-  const { schedule, programs } = useWorkspace();
+  const { formatTime, formatWeekdayTime } = useFormat();
   const weekTime = useDeviceWeekTime();
-  const deviceSlots = useStore(schedule, (state) => state.deviceSlots);
-  const next = findNextSlot(deviceSlots ?? [], weekTime);
-  const programName = useStore(programs, (state) => state.programs.find(({ id }) => id === next?.slot.programId)?.name);
+  const deviceSlots = useSchedule((state) => state.deviceSlots);
+  const next = findNextSlot(deviceSlots, weekTime);
+  const programName = usePrograms((state) => next && state.programsById.get(next.slot.programId)?.name);
   if (!next) return null;
 
-  const time = formatTime(next.slot.start);
   const isToday = weekTime.minuteOfDay + next.minutesUntilStart < MINUTES_PER_DAY;
   return {
     slot: next.slot,
     programName: programName ?? t('home.unnamedProgram'),
-    timeText: isToday ? time : t('common.time.weekdayTime', { weekday: formatWeekday(next.day, 'short'), time }),
+    timeText: isToday ? formatTime(next.slot.start) : formatWeekdayTime(next.day, next.slot.start),
   };
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useFormat } from '@/context/FormatContext';
-import { useWorkspace } from '@/context/WorkspaceContext';
 import { useNextSlot } from './useNextSlot';
+import { useSchedule } from './useSchedule';
 import { useStatus } from './useStatus';
 
 /** Says why the current content is on the screen, and until when. `null` when nothing is playing. */
@@ -10,7 +9,7 @@ export function usePlaybackOrigin(): string | null {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const source = useStatus((status) => status.playback.source);
-  const deviceSlots = useStore(useWorkspace().schedule, (state) => state.deviceSlots);
+  const deviceSlots = useSchedule((state) => state.deviceSlots);
   const nextSlot = useNextSlot();
 
   switch (source.kind) {
@@ -20,7 +19,7 @@ export function usePlaybackOrigin(): string | null {
     case 'testPattern':
       return t(`home.origin.${source.kind}`);
     case 'schedule': {
-      const slot = deviceSlots?.find(({ id }) => id === source.slotId);
+      const slot = deviceSlots.find(({ id }) => id === source.slotId);
       return slot ? t('home.origin.scheduledUntil', { time: formatTime(slot.end) }) : t('home.origin.scheduled');
     }
     case 'media':

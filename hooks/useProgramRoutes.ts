@@ -20,9 +20,3 @@ export function useOpenEditor(): (programId: string) => void {
   const basePath = useOptionalConnection() ? '/editor' : getOfflineListPath(deviceId);
   return useCallback((programId) => router.navigate(`${basePath}/${encodeURIComponent(programId)}`), [basePath]);
 }
-
-/** A list that was opened by a link has no screen under it. */
-export function leaveOfflineList(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}

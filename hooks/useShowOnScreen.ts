@@ -4,7 +4,7 @@ import { useConnection } from '@/context/ConnectionContext';
 import { useToast, type ToastRequest } from '@/context/ToastContext';
 import type { DeviceStatus } from '@/domain/deviceStatus';
 import { getDarkReason } from '@/domain/screenLight';
-import { turnScreenOn } from '@/stores/session/screenCommands';
+import { stopPlayback, turnScreenOn } from '@/stores/session/screenCommands';
 import { playSuccessHaptic } from './haptics';
 import { useAction } from './useAction';
 import { useNextSlot } from './useNextSlot';
@@ -50,11 +50,9 @@ export function useShowOnScreen(): ShowOnScreen {
     play,
     preview: async (name, command) => {
       const reply = await sendCommand(command);
-      const stopPreview = (): Promise<DeviceStatus> =>
-        sendCommand((client) => client.stopPlayback(reply.playback.source.kind));
       reportResult(reply, {
         title: t('home.sent.previewing', { name }),
-        action: { label: t('home.stop'), onPress: () => run(stopPreview) },
+        action: { label: t('home.stop'), onPress: () => run(() => stopPlayback(status, reply.playback.source.kind)) },
       });
     },
   };

@@ -22,6 +22,18 @@ export function createFormatters(t: TFunction, language: Language, uses24HourClo
   const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
   const twelveHourPattern = language === 'zh' ? 'ah:mm' : 'h:mm a';
 
+  /** Formats "HH:MM" with the phone's 12 or 24-hour setting. */
+  function formatTime(time: string): string {
+    if (uses24HourClock) return time;
+    const minuteOfDay = time === END_OF_DAY ? 0 : toMinuteOfDay(time);
+    return format(toReferenceDate(1, minuteOfDay), twelveHourPattern, { locale });
+  }
+
+  /** `day` runs from 1 (Monday) to 7 (Sunday). */
+  function formatWeekday(day: number, width: keyof typeof WEEKDAY_PATTERNS): string {
+    return format(toReferenceDate(day), WEEKDAY_PATTERNS[width], { locale });
+  }
+
   return {
     language,
     uses24HourClock,
@@ -57,16 +69,12 @@ export function createFormatters(t: TFunction, language: Language, uses24HourClo
       return texts.join(' ') || t('common.units.seconds', { value: 0 });
     },
 
-    /** Formats "HH:MM" with the phone's 12 or 24-hour setting. */
-    formatTime: (time: string): string => {
-      if (uses24HourClock) return time;
-      const minuteOfDay = time === END_OF_DAY ? 0 : toMinuteOfDay(time);
-      return format(toReferenceDate(1, minuteOfDay), twelveHourPattern, { locale });
-    },
+    formatTime,
+    formatWeekday,
 
-    /** `day` runs from 1 (Monday) to 7 (Sunday). */
-    formatWeekday: (day: number, width: keyof typeof WEEKDAY_PATTERNS): string =>
-      format(toReferenceDate(day), WEEKDAY_PATTERNS[width], { locale }),
+    /** "Wed 09:08". */
+    formatWeekdayTime: (day: number, time: string): string =>
+      t('common.time.weekdayTime', { weekday: formatWeekday(day, 'short'), time: formatTime(time) }),
 
     /** `pattern` is a date-fns pattern. */
     formatDate: (date: Date, pattern: string): string => format(date, pattern, { locale }),

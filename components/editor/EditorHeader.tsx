@@ -8,10 +8,10 @@ import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { useEditorState, useEditorStore } from '@/context/EditorContext';
+import { leaveScreen } from '@/hooks/leaveScreen';
 import { useIsDraftUnwritten } from '@/hooks/useIsDraftUnwritten';
 import { usePrograms } from '@/hooks/usePrograms';
 import { EditorMenu } from './EditorMenu';
-import { leaveEditor } from './leaveEditor';
 
 export function EditorHeader({ isTyping }: { isTyping: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function EditorHeader({ isTyping }: { isTyping: boolean }): ReactNode {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (
-    <Header title={program.name} subtitle={t(`editor.state.${hasEdits ? draftState : syncState}`)} onBack={leaveEditor}>
+    <Header title={program.name} subtitle={t(`editor.state.${hasEdits ? draftState : syncState}`)} onBack={leaveScreen}>
       <View className="-mr-3 flex-row">
         <IconButton icon={Undo2} label={t('common.undo')} isDisabled={!canUndo} onPress={undo} />
         {isTyping ? (

@@ -8,10 +8,10 @@ import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
 import { useOptionalConnection } from '@/context/ConnectionContext';
 import { useDialog } from '@/context/DialogContext';
 import { useEditorState } from '@/context/EditorContext';
+import { leaveScreen } from '@/hooks/leaveScreen';
 import { useAction } from '@/hooks/useAction';
 import { useDeleteProgram } from '@/hooks/useDeleteProgram';
 import { usePrograms } from '@/hooks/usePrograms';
-import { leaveEditor } from './leaveEditor';
 
 export function EditorMenu({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function EditorMenu({ isOpen, onClose }: { isOpen: boolean; onClose: () =
   }
 
   async function deleteAndLeave(): Promise<void> {
-    if (await deleteProgram(id)) leaveEditor();
+    if (await deleteProgram(id)) leaveScreen();
   }
 
   const items: MenuItem[] = [

@@ -6,14 +6,14 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { leaveEditor } from './leaveEditor';
+import { leaveScreen } from '@/hooks/leaveScreen';
 
 export function EditorSkeleton(): ReactNode {
   const { t } = useTranslation();
 
   return (
     <>
-      <Header title={t('common.loading')} onBack={leaveEditor} />
+      <Header title={t('common.loading')} onBack={leaveScreen} />
       <View className="flex-1 gap-4 p-4">
         <Skeleton className="aspect-video w-full" />
         <Skeleton className="h-9 w-2/3 rounded-full" />
@@ -28,10 +28,10 @@ export function ProgramNotFound(): ReactNode {
 
   return (
     <>
-      <Header title={t('editor.notFound.header')} onBack={leaveEditor} />
+      <Header title={t('editor.notFound.header')} onBack={leaveScreen} />
       <ScrollView contentContainerClassName="grow">
         <EmptyState icon={FileQuestionMark} title={t('editor.notFound.title')} message={t('editor.notFound.message')}>
-          <Button shape="pill" label={t('editor.notFound.action')} onPress={leaveEditor} />
+          <Button shape="pill" label={t('editor.notFound.action')} onPress={leaveScreen} />
         </EmptyState>
       </ScrollView>
     </>

@@ -13,6 +13,7 @@ import { useAction } from '@/hooks/useAction';
 import { useReportSendProblems } from '@/hooks/useReportSendProblems';
 import { useShowOnScreen } from '@/hooks/useShowOnScreen';
 import { useStatus } from '@/hooks/useStatus';
+import { stopPlayback } from '@/stores/session/screenCommands';
 
 /** Preview; Stop while the screen shows these edits; Stop and Update while it shows earlier ones. */
 export function PreviewButtons(): ReactNode {
@@ -44,7 +45,7 @@ export function PreviewButtons(): ReactNode {
     icon: Square,
     isIconFilled: true,
     isBusy: stopAction.isBusy,
-    onPress: () => stopAction.run(() => status.getState().sendCommand((client) => client.stopPlayback('preview'))),
+    onPress: () => stopAction.run(() => stopPlayback(status, 'preview')),
   };
 
   if (isCurrent) {

@@ -17,7 +17,7 @@ import type { DeviceStatus } from '@/domain/deviceStatus';
 import { useAction } from '@/hooks/useAction';
 import { usePlaybackOrigin } from '@/hooks/usePlaybackOrigin';
 import { useStatus } from '@/hooks/useStatus';
-import { setPlaying } from '@/stores/session/screenCommands';
+import { setPlaying, stopPlayback } from '@/stores/session/screenCommands';
 import { ListPosition } from './ListPosition';
 import { ScreenPreview } from './ScreenPreview';
 
@@ -43,9 +43,6 @@ export function NowPlayingCard(): ReactNode {
     if (source.kind === 'testPattern') return t(`settings.patterns.${source.pattern}`);
     return isIdle ? t('home.idle.title') : currentName;
   }
-
-  const stopPlayback = (): Promise<unknown> =>
-    status.getState().sendCommand((client) => client.stopPlayback(source.kind));
 
   return (
     <Card className="gap-3 p-3.5">
@@ -74,7 +71,7 @@ export function NowPlayingCard(): ReactNode {
             variant="raised"
             label={t('home.stop')}
             isBusy={stopAction.isBusy}
-            onPress={() => stopAction.run(stopPlayback)}
+            onPress={() => stopAction.run(() => stopPlayback(status, source.kind))}
           />
         )}
         {!isIdle && source.kind !== 'testPattern' && (

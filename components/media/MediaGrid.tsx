@@ -6,7 +6,7 @@ import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions } from 'rea
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { colors } from '@/constants/theme';
+import { refreshControlColors } from '@/constants/theme';
 import { useConnection } from '@/context/ConnectionContext';
 import { useFormat } from '@/context/FormatContext';
 import { clampNumber } from '@/domain/clampNumber';
@@ -44,9 +44,7 @@ export function MediaGrid({ kind, maxColumnCount, renderTile, onUpload }: MediaG
     <RefreshControl
       refreshing={refreshAction.isBusy}
       onRefresh={() => refreshAction.run(() => Promise.all([media.getState().reload(), status.getState().refresh()]))}
-      tintColor={colors.secondary}
-      colors={[colors.link]}
-      progressBackgroundColor={colors.raised}
+      {...refreshControlColors}
     />
   );
 

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Images from 'lucide-react-native/icons/images';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
@@ -7,11 +6,11 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useConnection } from '@/context/ConnectionContext';
 import type { MediaKindFilter } from '@/domain/mediaQuery';
 import { useAction } from '@/hooks/useAction';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 
 const SKELETON_ROW_COUNT = 4;
 
@@ -24,7 +23,6 @@ interface MediaGridPlaceholderProps {
 /** What the grid shows without items: the load in progress, its failure, or an empty device. */
 export function MediaGridPlaceholder({ kind, columnCount, onUpload }: MediaGridPlaceholderProps): ReactNode {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { items, loadError, reload } = useStore(useConnection().media);
   const { run, isBusy } = useAction();
 
@@ -37,11 +35,8 @@ export function MediaGridPlaceholder({ kind, columnCount, onUpload }: MediaGridP
   }
 
   if (loadError) {
-    const { title, description } = getErrorMessage(loadError);
     return (
-      <EmptyState icon={CircleAlert} title={t('media.loadFailed')} message={`${title}\n${description}`}>
-        <Button variant="secondary" label={t('common.retry')} isBusy={isBusy} onPress={() => run(reload)} />
-      </EmptyState>
+      <LoadErrorState title={t('media.loadFailed')} error={loadError} isRetrying={isBusy} onRetry={() => run(reload)} />
     );
   }
 

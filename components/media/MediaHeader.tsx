@@ -2,17 +2,16 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '@/components/ui/Button';
 import { DeviceHeader } from '@/components/ui/DeviceHeader';
+import { HeaderButton } from '@/components/ui/HeaderButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { useConnection } from '@/context/ConnectionContext';
 import { useFormat } from '@/context/FormatContext';
 import { useStatus } from '@/hooks/useStatus';
 
-/** Below this width, at the default text size, a labelled Upload button would hide the free storage. */
-const MIN_LABELLED_BUTTON_WINDOW_WIDTH = 375;
+/** Below this width, at the default text size, a label on Upload would hide the free storage. */
+const MIN_LABELED_WIDTH = 375;
 
 interface MediaHeaderProps {
   onSelect: () => void;
@@ -22,19 +21,13 @@ interface MediaHeaderProps {
 export function MediaHeader({ onSelect, onUpload }: MediaHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { formatBytes } = useFormat();
-  const { width, fontScale } = useWindowDimensions();
   const freeBytes = useStatus((status) => status.storage.freeBytes);
   const hasItems = useStore(useConnection().media, (state) => state.itemsById.size > 0);
-  const uploadProps = { icon: Upload, label: t('media.upload'), onPress: onUpload };
 
   return (
     <DeviceHeader title={t('media.title')} detail={t('media.freeStorage', { size: formatBytes(freeBytes) })}>
       {hasItems && <IconButton icon={ListChecks} variant="raised" label={t('media.select')} onPress={onSelect} />}
-      {width / fontScale < MIN_LABELLED_BUTTON_WINDOW_WIDTH ? (
-        <IconButton variant="primary" {...uploadProps} />
-      ) : (
-        <Button shape="pill" {...uploadProps} />
-      )}
+      <HeaderButton icon={Upload} label={t('media.upload')} onPress={onUpload} minLabeledWidth={MIN_LABELED_WIDTH} />
     </DeviceHeader>
   );
 }

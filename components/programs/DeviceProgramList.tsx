@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { useStore } from 'zustand';
-import { colors } from '@/constants/theme';
+import { refreshControlColors } from '@/constants/theme';
 import { useConnection } from '@/context/ConnectionContext';
 import { getOnScreenProgramId } from '@/domain/programs/onScreen';
 import type { StoredProgram } from '@/domain/programs/programRecord';
@@ -36,15 +36,7 @@ export function DeviceProgramList({ onCreate }: { onCreate: () => void }): React
       mediaById={mediaById}
       getDeviceMenuItems={getDeviceMenuItems}
       notices={<DeviceProgramNotices />}
-      refreshControl={
-        <RefreshControl
-          refreshing={isReloading}
-          onRefresh={reload}
-          tintColor={colors.secondary}
-          colors={[colors.link]}
-          progressBackgroundColor={colors.raised}
-        />
-      }
+      refreshControl={<RefreshControl refreshing={isReloading} onRefresh={reload} {...refreshControlColors} />}
     />
   );
 }

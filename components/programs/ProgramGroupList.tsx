@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { useProgramGroups } from '@/hooks/useProgramGroups';
-import { LoadErrorState } from './LoadErrorState';
 import { ProgramGroupCard } from './ProgramGroupCard';
 import { ProgramListSkeleton } from './ProgramListSkeleton';
 
@@ -13,7 +13,9 @@ export function ProgramGroupList({ onCreate }: { onCreate: () => void }): ReactN
   const { t } = useTranslation();
   const { groups, loadError, retry } = useProgramGroups();
 
-  if (loadError !== null) return <LoadErrorState error={loadError} onRetry={retry} />;
+  if (loadError !== null) {
+    return <LoadErrorState title={t('programs.loadFailedTitle')} error={loadError} onRetry={retry} />;
+  }
   if (!groups) return <ProgramListSkeleton />;
 
   const listedGroups = groups.filter(

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { useOptionalConnection } from '@/context/ConnectionContext';
 import { usePrograms } from '@/hooks/usePrograms';
 import { useReloadPrograms } from '@/hooks/useReloadPrograms';
-import { LoadErrorState } from './LoadErrorState';
 import { ProgramListSkeleton } from './ProgramListSkeleton';
 
 /** Stands in for a list without programs: it failed to load, is loading, or is empty. */
@@ -17,7 +17,16 @@ export function ProgramListPlaceholder({ onCreate }: { onCreate: () => void }): 
   const loadError = usePrograms((state) => state.loadError);
   const { reload, isReloading } = useReloadPrograms();
 
-  if (loadError !== null) return <LoadErrorState error={loadError} isRetrying={isReloading} onRetry={reload} />;
+  if (loadError !== null) {
+    return (
+      <LoadErrorState
+        title={t('programs.loadFailedTitle')}
+        error={loadError}
+        isRetrying={isReloading}
+        onRetry={reload}
+      />
+    );
+  }
   if (!isComplete) return <ProgramListSkeleton />;
   return (
     <EmptyState icon={Layers} title={t('programs.empty.title')} message={t('programs.empty.message')}>

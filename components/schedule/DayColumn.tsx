@@ -7,13 +7,13 @@ import type { SlotDraft } from '@/domain/schedule/slotDraft';
 import { listDaySlots } from '@/domain/schedule/weekLayout';
 import type { ScheduleSlot } from '@/domain/slot';
 import { MINUTES_PER_DAY } from '@/domain/timeOfDay';
+import { useSlotText } from '@/hooks/useSlotText';
 import { DraftBlock } from './DraftBlock';
 import { getBlockFrame } from './gridGeometry';
 import { NowLine } from './NowLine';
 import { ShortSlotBars } from './ShortSlotBars';
 import { MIN_BLOCK_HEIGHT, SlotBlock } from './SlotBlock';
 import type { GetProgramLabel } from './useProgramLabels';
-import { useSlotText } from './useSlotText';
 
 export interface DayColumnProps {
   day: number;

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { useFormat } from '@/context/FormatContext';
 import type { DayRow } from '@/domain/schedule/dayRows';
 import { toTimeOfDay } from '@/domain/timeOfDay';
+import { useSlotText } from '@/hooks/useSlotText';
 import { Icon } from '../ui/Icon';
 import { MAX_CHROME_FONT_SCALE, Text } from '../ui/Text';
 import { BLOCK_FILL_ALPHA } from './gridGeometry';
 import { NowLine } from './NowLine';
 import type { GetProgramLabel } from './useProgramLabels';
-import { useSlotText } from './useSlotText';
 
 /** Timeline's fixed scale. */
 export const TIMELINE_HOUR_HEIGHT = 100;
@@ -27,7 +27,7 @@ interface DayRowViewProps {
   getProgramLabel: GetProgramLabel;
 }
 
-function listLabelledHours({ startMinute, endMinute }: DayRow): number[] {
+function listLabeledHours({ startMinute, endMinute }: DayRow): number[] {
   const hours = Array.from({ length: 24 }, (_, hour) => hour);
   return hours.filter((hour) => hour * 60 >= startMinute && hour * 60 + LABEL_MINUTES <= endMinute);
 }
@@ -86,7 +86,7 @@ export function DayRowView(props: DayRowViewProps): ReactNode {
   return (
     <View role="button" aria-label={label} className="flex-1 flex-row pr-4" style={{ width }}>
       <View style={{ width: TIMELINE_GUTTER_WIDTH }}>
-        {listLabelledHours(row).map((hour) => (
+        {listLabeledHours(row).map((hour) => (
           <Text
             key={hour}
             variant="caption"

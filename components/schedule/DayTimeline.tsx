@@ -9,10 +9,10 @@ import { colors, MAX_CONTENT_WIDTH } from '@/constants/theme';
 import { layOutDayRows, type DayRow } from '@/domain/schedule/dayRows';
 import { listDaySlots } from '@/domain/schedule/weekLayout';
 import type { ScheduleSlot } from '@/domain/slot';
+import { useSlotText } from '@/hooks/useSlotText';
 import { MenuSheet } from '../ui/MenuSheet';
 import { DayRowView, TIMELINE_HOUR_HEIGHT } from './DayRowView';
 import type { GetProgramLabel } from './useProgramLabels';
-import { useSlotText } from './useSlotText';
 
 const MIN_ROW_HEIGHT = 44;
 const MIN_ROW_MINUTES = Math.ceil((MIN_ROW_HEIGHT / TIMELINE_HOUR_HEIGHT) * 60);

@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { listOffRanges } from '@/domain/offHours';
+import { useSlotText } from '@/hooks/useSlotText';
 import { useStatus } from '@/hooks/useStatus';
 import { Text } from '../ui/Text';
 import { getBlockFrame, GUTTER_WIDTH } from './gridGeometry';
-import { useSlotText } from './useSlotText';
 
-const LABELLED_HOURS = Array.from({ length: 13 }, (_, index) => index * 2);
+const LABELED_HOURS = Array.from({ length: 13 }, (_, index) => index * 2);
 
 /** The ground of the week grid: hour labels and lines, and a shade over the hours in which the screen is off. */
 export const HourAxis = memo(function HourAxis({ hourHeight }: { hourHeight: number }): ReactNode {
@@ -22,7 +22,7 @@ export const HourAxis = memo(function HourAxis({ hourHeight }: { hourHeight: num
           style={{ left: GUTTER_WIDTH, ...getBlockFrame(range, hourHeight) }}
         />
       ))}
-      {LABELLED_HOURS.map((hour) => (
+      {LABELED_HOURS.map((hour) => (
         <View
           key={hour}
           className="absolute inset-x-0 -mt-2 h-4 flex-row items-center"

@@ -5,10 +5,10 @@ import { ScrollView } from 'react-native';
 import { findSlotsInOffHours } from '@/domain/offHours';
 import { useAction } from '@/hooks/useAction';
 import { useSchedule } from '@/hooks/useSchedule';
+import { useSlotText } from '@/hooks/useSlotText';
 import { useStatus } from '@/hooks/useStatus';
 import { Notice } from '../ui/Notice';
 import { RestoreNotice } from './RestoreNotice';
-import { useSlotText } from './useSlotText';
 
 export function ScheduleNotices(): ReactNode {
   const { t } = useTranslation();

@@ -1,13 +1,12 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { WEEK_DAYS } from '@/domain/schedule/weekLayout';
 import { useAction } from '@/hooks/useAction';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { NewProgramSheet } from '../programs/NewProgramSheet';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -32,15 +31,17 @@ export function ScheduleSkeleton(): ReactNode {
 export function ScheduleLoadError({ error }: { error: unknown }): ReactNode {
   const { t } = useTranslation();
   const { schedule, programs } = useWorkspace();
-  const { title, description } = useErrorMessage()(error);
   const { run, isBusy } = useAction();
   const reloadAll = (): Promise<unknown> => Promise.all([schedule.getState().reload(), programs.getState().reload()]);
 
   return (
     <ScrollView contentContainerClassName="grow">
-      <EmptyState icon={CalendarX} title={title} message={description}>
-        <Button label={t('common.retry')} isBusy={isBusy} onPress={() => void run(reloadAll)} />
-      </EmptyState>
+      <LoadErrorState
+        title={t('schedule.loadFailed')}
+        error={error}
+        isRetrying={isBusy}
+        onRetry={() => run(reloadAll)}
+      />
     </ScrollView>
   );
 }

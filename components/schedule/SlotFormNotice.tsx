@@ -6,8 +6,8 @@ import { MAX_SLOT_COUNT } from '@/domain/limits';
 import type { SlotDraft } from '@/domain/schedule/slotDraft';
 import type { SlotFormValues } from '@/domain/schedule/slotForm';
 import { usePrograms } from '@/hooks/usePrograms';
+import { useSlotText } from '@/hooks/useSlotText';
 import { Notice } from '../ui/Notice';
-import { useSlotText } from './useSlotText';
 
 interface SlotFormNoticeProps {
   errors: FieldErrors<SlotFormValues>;

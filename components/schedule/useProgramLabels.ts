@@ -1,18 +1,17 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { PROGRAM_COLORS } from '@/constants/programColors';
 import { colors } from '@/constants/theme';
-import { useWorkspace } from '@/context/WorkspaceContext';
 import { listSlotProgramIds } from '@/domain/schedule/weekEdits';
 import type { ScheduleSlot } from '@/domain/slot';
+import { usePrograms } from '@/hooks/usePrograms';
 
 export type GetProgramLabel = (programId: string) => { name: string; color: string };
 
 /** Names and colours programs. Colours follow the order of first use, and an edit never changes one on screen. */
 export function useProgramLabels(slots: ScheduleSlot[]): GetProgramLabel {
   const { t } = useTranslation();
-  const programs = useStore(useWorkspace().programs, (state) => state.programs);
+  const programs = usePrograms((state) => state.programs);
   const usedIds = useMemo(() => listSlotProgramIds(slots), [slots]);
   const [coloredIds, setColoredIds] = useState(() => new Set(usedIds));
   if (usedIds.some((id) => !coloredIds.has(id))) setColoredIds(new Set([...coloredIds, ...usedIds]));

@@ -13,6 +13,7 @@ import { TEST_PATTERNS, type TestPattern } from '@/domain/deviceStatus';
 import { useAction } from '@/hooks/useAction';
 import { useShowOnScreen } from '@/hooks/useShowOnScreen';
 import { useStatus } from '@/hooks/useStatus';
+import { stopPlayback } from '@/stores/session/screenCommands';
 
 const SWATCH_RESOLUTION = { width: 64, height: 64 };
 
@@ -28,8 +29,6 @@ export function TestPatternSection(): ReactNode {
 
   const showPattern = (pattern: TestPattern): Promise<void> =>
     show.preview(t(`settings.patterns.${pattern}`), (client) => client.showTestPattern(pattern));
-  const stopPattern = (): Promise<unknown> =>
-    status.getState().sendCommand((client) => client.stopPlayback('testPattern'));
 
   return (
     <Section title={t('settings.patterns.title')}>
@@ -59,7 +58,7 @@ export function TestPatternSection(): ReactNode {
             isIconFilled
             label={t('settings.patterns.stop')}
             isBusy={stopAction.isBusy}
-            onPress={() => stopAction.run(stopPattern)}
+            onPress={() => stopAction.run(() => stopPlayback(status, 'testPattern'))}
           />
         )}
       </Card>

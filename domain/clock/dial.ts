@@ -70,8 +70,8 @@ function listMarkGroups(face: ClockFace, diameterPx: number, numeralHours: numbe
   switch (face) {
     case 'numerals': {
       if (hasMinuteMarks) return [createMarks(HOUR_MINUTES, 2.4, 1.4), ...minuteTicks];
-      const unlabelledMinutes = HOUR_MINUTES.filter((minute) => !numeralHours.includes(minute / 5 || 12));
-      return [createMarks(unlabelledMinutes, 3, 2, 0.8)];
+      const unlabeledMinutes = HOUR_MINUTES.filter((minute) => !numeralHours.includes(minute / 5 || 12));
+      return [createMarks(unlabeledMinutes, 3, 2, 0.8)];
     }
     case 'ticks':
       return [createMarks(QUARTER_MINUTES, 8.5, 2.8), createMarks(MINOR_HOUR_MINUTES, 6, 1.7), ...minuteTicks];

@@ -1,4 +1,4 @@
-import type { DeviceStatus } from '@/domain/deviceStatus';
+import { type DeviceStatus, type PlaybackSource } from '@/domain/deviceStatus';
 import type { Resolution } from '@/domain/resolution';
 import { isWithinOnHours, type PowerTimer } from '@/domain/power';
 import { toWeekTime } from '@/domain/deviceClock';
@@ -17,6 +17,11 @@ export async function setPlaying(store: StatusStore, playing: boolean): Promise<
   await store
     .getState()
     .sendCommand((client) => (playing ? client.resumePlayback() : client.pausePlayback()), patchPlayback({ playing }));
+}
+
+/** The device ignores it if a source of another kind has taken over. */
+export async function stopPlayback(store: StatusStore, sourceKind: PlaybackSource['kind']): Promise<void> {
+  await store.getState().sendCommand((client) => client.stopPlayback(sourceKind));
 }
 
 export async function setLevel(store: StatusStore, level: Level, value: number): Promise<void> {

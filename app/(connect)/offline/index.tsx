@@ -7,7 +7,7 @@ import { OfflineWorkspace } from '@/components/programs/OfflineWorkspace';
 import { ProgramGroupList } from '@/components/programs/ProgramGroupList';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { leaveOfflineList } from '@/hooks/useProgramRoutes';
+import { leaveScreen } from '@/hooks/leaveScreen';
 
 export default function OfflineDevicesRoute(): ReactNode {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export default function OfflineDevicesRoute(): ReactNode {
   return (
     <OfflineWorkspace deviceId={null}>
       <Screen hasBottomInset>
-        <Header title={t('programs.title')} subtitle={t('programs.offline.subtitle')} onBack={leaveOfflineList}>
+        <Header title={t('programs.title')} subtitle={t('programs.offline.subtitle')} onBack={leaveScreen}>
           <NewProgramButton onPress={() => setIsCreating(true)} />
         </Header>
         <ScrollView contentContainerClassName="grow gap-3 p-4">

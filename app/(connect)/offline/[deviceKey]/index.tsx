@@ -6,8 +6,8 @@ import { ProgramList } from '@/components/programs/ProgramList';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { leaveScreen } from '@/hooks/leaveScreen';
 import { useDeviceName } from '@/hooks/useDeviceName';
-import { leaveOfflineList } from '@/hooks/useProgramRoutes';
 import { usePrograms } from '@/hooks/usePrograms';
 
 export default function OfflineProgramsRoute(): ReactNode {
@@ -19,7 +19,7 @@ export default function OfflineProgramsRoute(): ReactNode {
 
   return (
     <Screen hasBottomInset>
-      <Header title={deviceName} subtitle={subtitleParts.join(' · ')} statusTone="muted" onBack={leaveOfflineList}>
+      <Header title={deviceName} subtitle={subtitleParts.join(' · ')} statusTone="muted" onBack={leaveScreen}>
         <NewProgramButton onPress={() => setIsCreating(true)} />
       </Header>
       <ProgramList onCreate={() => setIsCreating(true)} />

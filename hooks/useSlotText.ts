@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/context/FormatContext';
 import type { SlotTimes } from '@/domain/schedule/slotForm';
 import { toTimeOfDay } from '@/domain/timeOfDay';
+import { DAYS_PER_WEEK } from '@/domain/timeUnits';
 
 interface SlotText {
   /** "09:00", or "9 AM" on a 12-hour phone. */
@@ -27,7 +28,7 @@ export function useSlotText(): SlotText {
       formatRange,
       formatTimes: (times) => {
         const weekdays = times.days.map((day) => formatWeekday(day, 'short')).join(t('common.listSeparator'));
-        return `${times.days.length === 7 ? t('schedule.form.everyDay') : weekdays} ${formatRange(times)}`;
+        return `${times.days.length === DAYS_PER_WEEK ? t('schedule.form.everyDay') : weekdays} ${formatRange(times)}`;
       },
       describeSlot: (name, day, { start, end }) =>
         t('schedule.slotLabel', {
