@@ -103,13 +103,39 @@ test.describe('on a box with content', () => {
     await openTab('media');
     const sheet = await openPlaySheetOn(page, ['Sale.png', 'Waves.mp4', 'Coffee.jpg']);
 
-    await dragHandle(page, 'Reorder Sale.png', 130);
+    await holdHandle(page, 'Reorder Sale.png', 130);
+    await page.mouse.up();
     await expect(sheet.getByRole('button', { name: 'Reorder Sale.png, 3 of 3' })).toBeVisible();
     await pressButton(page, 'Play now');
 
     await expect
       .poll(() => getPlayRequest(network.getDevice(SHOP_WINDOW_ID))?.mediaIds)
       .toEqual(['waves', 'coffee', 'sale']);
+  });
+
+  test('a row held at the edge of a list of 200 scrolls past the mounted rows', async ({
+    page,
+    network,
+    connectToDevice,
+    openTab,
+  }) => {
+    const device = network.getDevice(SHOP_WINDOW_ID);
+    device.seedContent({ mediaCount: 200 });
+    const items = device.listMedia().slice(0, 200);
+    await device.createClient().playMedia(createPlayRequest(items.map(({ id }) => id)));
+    await connectToDevice(SHOP_WINDOW_ID);
+    await openTab('media');
+    await page.getByText('Edit list').click();
+    await waitForSheet(page, 'Play on Shop window');
+
+    await holdHandle(page, ', 1 of 200', 240);
+    await expect.poll(() => page.getByTestId('playlist').evaluate((list) => list.scrollTop)).toBeGreaterThan(2000);
+    await page.mouse.up();
+    await pressButton(page, 'Play now');
+
+    await expect
+      .poll(() => getPlayRequest(device)?.mediaIds.findIndex((id) => id === items[0]?.id))
+      .toBeGreaterThan(35);
   });
 
   test('a list of 200 items refuses another at once', async ({ page, network, connectToDevice, openTab }) => {
@@ -206,7 +232,8 @@ test.describe('on a box with content', () => {
   });
 });
 
-async function dragHandle(page: Page, name: string, offsetY: number): Promise<void> {
+/** Drags a row by `offsetY`, and leaves the button pressed. */
+async function holdHandle(page: Page, name: string, offsetY: number): Promise<void> {
   const handle = page.getByRole('button', { name });
   await handle.hover();
   const start = await handle.boundingBox();
@@ -220,5 +247,4 @@ async function dragHandle(page: Page, name: string, offsetY: number): Promise<vo
     await page.mouse.move(x, y + offsetY, { steps: 10 });
     expect((await handle.boundingBox())?.y).toBeGreaterThan(start.y + offsetY / 2);
   }).toPass();
-  await page.mouse.up();
 }

@@ -53,7 +53,7 @@ export function MediaItemList({ layer, scrollRef, onChange }: MediaItemListProps
               {name}
             </Text>
             {isMissing(mediaId) && (
-              <Text variant="detail" tone="warning">
+              <Text variant="detail" tone="warning" numberOfLines={1}>
                 {t('editor.media.notOnDevice')}
               </Text>
             )}

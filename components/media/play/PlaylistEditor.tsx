@@ -16,7 +16,7 @@ import { MediaPickerSheet } from '../MediaPickerSheet';
 import { MediaPicture } from '../MediaPicture';
 
 /** Four rows and a half: a longer list scrolls by itself, so the options under it stay near. */
-const MAX_LIST_HEIGHT = 240;
+const MAX_LIST_HEIGHT = 256;
 
 interface PlaylistEditorProps {
   items: MediaItem[];
@@ -43,7 +43,7 @@ export const PlaylistEditor = memo(function PlaylistEditor({
         <Text variant="detailStrong" numberOfLines={1} ellipsizeMode="middle">
           {item.name}
         </Text>
-        <Text variant="detail" tone="secondary" isTabular>
+        <Text variant="detail" tone="secondary" isTabular numberOfLines={1}>
           {`${t(`media.kind.${item.kind}`)} · ${formatDuration(getItemDurationSec(item, imageDurationSec))}`}
         </Text>
       </View>
