@@ -20,8 +20,12 @@ export const REPEAT_GAP_EM = 1.5;
 /** Stands for a line break on a path that has a single line. */
 const PARAGRAPH_SEPARATOR = '   ';
 
+export function joinParagraphs(text: string): string {
+  return splitParagraphs(text).join(PARAGRAPH_SEPARATOR);
+}
+
 export function splitSingleLine({ text, font }: ScrollText): Span[] {
-  return splitClusters(splitParagraphs(text).join(PARAGRAPH_SEPARATOR), font);
+  return splitClusters(joinParagraphs(text), font);
 }
 
 interface TextPlacement {

@@ -4,6 +4,7 @@ import { createLongText, createScrollLayer, SAMPLE_TEXTS } from '@/tests/support
 import { SCROLL_PATHS } from '../layer';
 import { layOutScrollLayer } from './scrollLayout';
 import { BASELINE_OFFSET_EM, getItemPose, getPageIndex, isItemOnPage } from './scrollTrack';
+import { getLeadingText } from './straightLayout';
 
 const CLOSED_PATHS = ['ellipse', 'rectangle', 'triangle', 'diamond'];
 
@@ -166,4 +167,24 @@ test.each(SCROLL_PATHS)('on the %s path, 2,000 characters mount about as many it
     return items.filter((item) => isItemOnPage(track, item, 0)).length;
   });
   expect(longCount).toBeLessThanOrEqual(shortCount * 1.25);
+});
+
+describe('getLeadingText', () => {
+  test.each([
+    ['left-to-right', createLongText(2000)],
+    ['right-to-left', 'הנחה גדולה '.repeat(150)],
+  ])('long %s text starts at the same position without its end', (_direction, text) => {
+    const layer = createScrollLayer({ text });
+    const listStartPositions = (layout) =>
+      listVisibleItems(layout, 0).map((item) => `${item.text} ${item.pose.x.toFixed(3)}`);
+
+    const leadingLayout = layOut({ text: getLeadingText(layer) });
+
+    expect(listStartPositions(leadingLayout)).toEqual(listStartPositions(layOut({ text })));
+  });
+
+  test('the result does not grow with text that is outside the frame', () => {
+    const getResult = (length) => getLeadingText(createScrollLayer({ text: createLongText(length) }));
+    expect(getResult(2000)).toBe(getResult(500));
+  });
 });

@@ -1,8 +1,10 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { isRightToLeft } from '../text/direction';
 import { layOutLine, LINE_HEIGHT_EM, SIDE_MARGIN_EM, wrapText } from '../text/lineLayout';
 import { groupWords, type MeasureSpan, mergeSpans } from '../text/spans';
 import {
   getTextStart,
+  joinParagraphs,
   REPEAT_GAP_EM,
   type ScrollItem,
   type ScrollText,
@@ -10,6 +12,9 @@ import {
   toRunItem,
   type TrackLayout,
 } from './scrollItems';
+
+/** Narrower than the narrowest letter or space of the layer fonts. */
+const MIN_GRAPHEME_WIDTH_EM = 0.15;
 
 /**
  * Text enters again as it leaves, so the layer is never blank. An item has one position at a time, so a short text
@@ -29,8 +34,23 @@ function repeatItems(
   };
 }
 
+function getHorizontalFontSize({ fontSize, h }: ScrollText): number {
+  return Math.min(fontSize, h / LINE_HEIGHT_EM);
+}
+
+/** Returns enough of the start of a horizontal layer's text to fill its frame. A still picture shows no more. */
+export function getLeadingText(layer: ScrollText): string {
+  const maxGraphemeCount = (layer.w / getHorizontalFontSize(layer) + REPEAT_GAP_EM) / MIN_GRAPHEME_WIDTH_EM;
+  const graphemes: string[] = [];
+  for (const grapheme of splitGraphemes(joinParagraphs(layer.text))) {
+    if (graphemes.length > maxGraphemeCount) break;
+    graphemes.push(grapheme);
+  }
+  return graphemes.join('');
+}
+
 export function layOutHorizontal(layer: ScrollText, measure: MeasureSpan): TrackLayout {
-  const fontSize = Math.min(layer.fontSize, layer.h / LINE_HEIGHT_EM);
+  const fontSize = getHorizontalFontSize(layer);
   const windowLength = layer.w / fontSize;
   const words = groupWords(splitSingleLine(layer)).flatMap((word) => mergeSpans(word));
   const { runs, width: textLength } = layOutLine(words, measure);

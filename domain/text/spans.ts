@@ -90,8 +90,9 @@ export function splitClusters(paragraph: string, font: LayerFont): Span[] {
     text,
     level: levels[index] ?? 0,
     isFallback:
-      FULL_WIDTH_PATTERN.test(text) || (LETTER_OR_DIGIT_PATTERN.test(text) && !SCRIPT_PATTERNS[font].test(text)),
+      !SCRIPT_PATTERNS[font].test(text) && (FULL_WIDTH_PATTERN.test(text) || LETTER_OR_DIGIT_PATTERN.test(text)),
   }));
+  if (!graphemes.some((text) => JOINING_PATTERN.test(text))) return spans;
   return mergeSpans(spans, (previous, next) => JOINING_PATTERN.test(previous.text) && JOINING_PATTERN.test(next.text));
 }
 

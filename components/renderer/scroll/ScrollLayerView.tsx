@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LayerOf } from '@/domain/layer';
 import { getItemPose } from '@/domain/scroll/scrollTrack';
+import { getLeadingText } from '@/domain/scroll/straightLayout';
 import type { Motion } from '../types';
 import { MovingScrollText } from './MovingScrollText';
 import { StillScrollItem } from './ScrollItemView';
@@ -15,7 +16,8 @@ interface ScrollLayerViewProps {
 
 export function ScrollLayerView({ layer, scale, motion }: ScrollLayerViewProps): ReactElement {
   const { font, italic, color, scrollPath } = layer;
-  const { layout, probes } = useScrollLayout(layer);
+  const showsOnlyStart = motion === 'still' && (scrollPath === 'left' || scrollPath === 'right');
+  const { layout, probes } = useScrollLayout(showsOnlyStart ? { ...layer, text: getLeadingText(layer) } : layer);
   const { track, items } = layout;
   const fontSize = layout.fontSize * scale;
   const appearance = useMemo(() => ({ font, italic, color, fontSize }), [font, italic, color, fontSize]);

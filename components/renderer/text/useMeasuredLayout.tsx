@@ -1,16 +1,14 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useLayoutEffect, useMemo, useState } from 'react';
 import { type LayoutChangeEvent, PixelRatio, StyleSheet, Text, View } from 'react-native';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { isFullWidth, type MeasureSpan, type Span } from '@/domain/text/spans';
 import { getSpanFontStyle, getSpanText, toFontSize, type Typeface } from './spanStyle';
+import { getCachedWidth, requestWidths, storeWidth } from './widthCache';
 
 const PROBE_FONT_SIZE = toFontSize(Math.ceil(64 * PixelRatio.get()));
 /** Bounds the views and the texture memory that measuring a long text takes at one time. */
 const MAX_PROBE_COUNT = 64;
 const ESTIMATED_GRAPHEME_WIDTH_EM = 0.6;
-
-/** Widths in em. They depend on the font and the text only, so every layer shares them. */
-const widthCache = new Map<string, number>();
 
 interface Measurement<Layout> {
   layout: Layout;
@@ -25,7 +23,7 @@ function computeWithCache<Layout>(
   const layout = computeLayout((span) => {
     if (isFullWidth(span)) return 1;
     const cacheKey = `${typeface.font} ${typeface.italic} ${span.text}`;
-    const width = widthCache.get(cacheKey);
+    const width = getCachedWidth(cacheKey);
     if (width === undefined) unmeasuredSpans.set(cacheKey, span);
     return width ?? countGraphemes(span.text) * ESTIMATED_GRAPHEME_WIDTH_EM;
   });
@@ -39,21 +37,29 @@ interface WidthProbesProps {
 }
 
 function WidthProbes({ spans, typeface, onMeasured }: WidthProbesProps): ReactElement {
-  function storeWidth(cacheKey: string, { nativeEvent: { layout } }: LayoutChangeEvent): void {
+  const [ownSpans, setOwnSpans] = useState<typeof spans>([]);
+
+  useLayoutEffect(() => {
+    const cacheKeys = spans.map(([cacheKey]) => cacheKey);
+    const { ownKeys, cancel } = requestWidths(cacheKeys, onMeasured);
+    setOwnSpans(spans.filter(([cacheKey]) => ownKeys.includes(cacheKey)));
+    return cancel;
+  }, [spans, onMeasured]);
+
+  function handleLayout(cacheKey: string, { nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A view on a hidden screen has no size; it is laid out again when the screen shows.
     if (layout.height === 0) return;
-    widthCache.set(cacheKey, layout.width / PROBE_FONT_SIZE);
-    if (spans.every(([spanKey]) => widthCache.has(spanKey))) onMeasured();
+    storeWidth(cacheKey, layout.width / PROBE_FONT_SIZE);
   }
 
   return (
     <View style={styles.probes} aria-hidden>
-      {spans.map(([cacheKey, span]) => (
+      {ownSpans.map(([cacheKey, span]) => (
         <Text
           key={cacheKey}
           allowFontScaling={false}
           style={[styles.probe, getSpanFontStyle(span, typeface)]}
-          onLayout={(event) => storeWidth(cacheKey, event)}
+          onLayout={(event) => handleLayout(cacheKey, event)}
           testID="width-probe"
         >
           {getSpanText(span)}
