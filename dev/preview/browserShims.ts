@@ -13,3 +13,8 @@ HTMLMediaElement.prototype.play = function playUnlessInterrupted() {
     if (error.name !== 'AbortError') throw error;
   });
 };
+
+// A phone keeps the layout of a covered screen. The web stack removes it, and a FlashList of rows without height mounts them all.
+const coveredScreenStyle = document.createElement('style');
+coveredScreenStyle.textContent = `[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }`;
+document.head.append(coveredScreenStyle);
