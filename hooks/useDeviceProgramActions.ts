@@ -15,12 +15,12 @@ import { useShowOnScreen } from './useShowOnScreen';
 /** What the operator does with programs on the connected device. Each reports its own result. */
 interface DeviceProgramActions {
   /** Sends unsent edits first. */
-  play: (program: Pick<StoredProgram, 'id' | 'name'>) => Promise<void>;
-  send: (programIds: string[]) => Promise<void>;
+  playOnDevice: (program: Pick<StoredProgram, 'id' | 'name'>) => Promise<void>;
+  sendToDevice: (programIds: string[]) => Promise<void>;
   /** Gives programs that were made without a device to this one, and sends them. */
-  adopt: (programIds: string[]) => Promise<void>;
+  moveToDevice: (programIds: string[]) => Promise<void>;
   /** Copies a program of another device to this one, and sends it. */
-  copy: (program: StoredProgram) => Promise<void>;
+  copyToDevice: (program: StoredProgram) => Promise<void>;
   isBusy: boolean;
 }
 
@@ -50,7 +50,7 @@ export function useDeviceProgramActions(): DeviceProgramActions {
   return {
     isBusy,
 
-    play: ({ id, name }) =>
+    playOnDevice: ({ id, name }) =>
       run(async () => {
         const idsToSend = findProgram(id)?.hasUnsentEdits ? [id] : [];
         if ((await sendPrograms(idsToSend, { canOpenEditor: true })).unsentIds.length > 0) return;
@@ -59,9 +59,9 @@ export function useDeviceProgramActions(): DeviceProgramActions {
         );
       }),
 
-    send: (programIds) => run(() => sendAndReport(programIds, getSentTitle)),
+    sendToDevice: (programIds) => run(() => sendAndReport(programIds, getSentTitle)),
 
-    adopt: async (programIds) => {
+    moveToDevice: async (programIds) => {
       if (!checkLimit(programIds.length)) return;
       await run(async () => {
         const { resolution } = status.getState().status;
@@ -72,7 +72,7 @@ export function useDeviceProgramActions(): DeviceProgramActions {
       });
     },
 
-    copy: async ({ id: programId, deviceId }) => {
+    copyToDevice: async ({ id: programId, deviceId }) => {
       if (!checkLimit()) return;
       // Chosen outside the task, so that Retry makes no second copy.
       const copyId = createId();

@@ -1,10 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { createMediaSource } from '@/api/mediaSource';
 import { useOptionalConnection } from '@/context/ConnectionContext';
-import type { MediaItem } from '@/domain/media';
-import type { MediaSource } from '@/services/mediaSource';
-
-type ResolveMedia = (mediaId: string) => { item: MediaItem; file: MediaSource; thumbnail: MediaSource } | undefined;
+import type { ResolveMedia } from '@/services/mediaSource';
 
 const subscribeToNothing = () => (): void => undefined;
 

@@ -1,3 +1,5 @@
+import type { MediaItem } from '@/domain/media';
+
 /** A file on a device, with the headers that authorize reading it. */
 export interface MediaSource {
   uri: string;
@@ -5,6 +7,14 @@ export interface MediaSource {
   /** Identifies the content across addresses and tokens: hotspot devices share one address. */
   cacheKey: string;
 }
+
+export interface ResolvedMedia {
+  item: MediaItem;
+  file: MediaSource;
+  thumbnail: MediaSource;
+}
+
+export type ResolveMedia = (mediaId: string) => ResolvedMedia | undefined;
 
 export interface MediaSourceService {
   /** A React hook: returns what expo-image or expo-video can load, or `null` while that is not ready. */

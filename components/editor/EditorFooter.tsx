@@ -19,9 +19,9 @@ function SaveButton({ onPlay }: { onPlay?: PlayProgram }): ReactNode {
 
 /** Needs a connection. */
 function SaveAndSendButton(): ReactNode {
-  const { play } = useDeviceProgramActions();
+  const { playOnDevice } = useDeviceProgramActions();
 
-  return <SaveButton onPlay={play} />;
+  return <SaveButton onPlay={playOnDevice} />;
 }
 
 export function EditorFooter(): ReactNode {

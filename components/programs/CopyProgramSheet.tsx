@@ -75,14 +75,14 @@ export function CopyProgramButton({ onPress }: { onPress: () => void }): ReactNo
 }
 
 export function CopyProgramSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }): ReactNode {
-  const { copy } = useDeviceProgramActions();
+  const { copyToDevice } = useDeviceProgramActions();
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose}>
       <SourceList
         onChoose={(program) => {
           onClose();
-          void copy(program);
+          void copyToDevice(program);
         }}
       />
     </Sheet>

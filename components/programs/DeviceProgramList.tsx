@@ -20,12 +20,12 @@ export function DeviceProgramList({ onCreate }: { onCreate: () => void }): React
   const { t } = useTranslation();
   const onScreenId = useStatus(getOnScreenProgramId);
   const mediaById = useStore(useConnection().media, ({ items, itemsById }) => items && itemsById);
-  const { play, send } = useDeviceProgramActions();
+  const { playOnDevice, sendToDevice } = useDeviceProgramActions();
   const { reload, isReloading } = useReloadPrograms();
 
   function getDeviceMenuItems(program: StoredProgram): ProgramMenuItem[] {
-    const playItem = { label: t('programs.menu.play'), icon: Play, onPress: () => play(program) };
-    const sendItem = { label: t('programs.menu.send'), icon: Send, onPress: () => send([program.id]) };
+    const playItem = { label: t('programs.menu.play'), icon: Play, onPress: () => playOnDevice(program) };
+    const sendItem = { label: t('programs.menu.send'), icon: Send, onPress: () => sendToDevice([program.id]) };
     return program.hasUnsentEdits ? [playItem, sendItem] : [playItem];
   }
 

@@ -29,7 +29,7 @@ function UnassignedNotice(): ReactNode {
   const { t } = useTranslation();
   const { formatNames } = useFormat();
   const programs = useStore(useAppStores().getWorkspace(null).programs, (state) => state.programs);
-  const { adopt, isBusy } = useDeviceProgramActions();
+  const { moveToDevice, isBusy } = useDeviceProgramActions();
   if (programs.length === 0) return null;
 
   const names = formatNames(programs.map(({ name }) => name));
@@ -38,7 +38,7 @@ function UnassignedNotice(): ReactNode {
       tone="link"
       icon={Smartphone}
       message={t('programs.send.unassigned', { count: programs.length, names })}
-      action={{ label: t('programs.send.action'), onPress: () => adopt(programs.map(({ id }) => id)), isBusy }}
+      action={{ label: t('programs.send.action'), onPress: () => moveToDevice(programs.map(({ id }) => id)), isBusy }}
     />
   );
 }
@@ -46,7 +46,7 @@ function UnassignedNotice(): ReactNode {
 function UnsentNotice(): ReactNode {
   const { t } = useTranslation();
   const programs = usePrograms((state) => state.programs);
-  const { send, isBusy } = useDeviceProgramActions();
+  const { sendToDevice, isBusy } = useDeviceProgramActions();
   const unsentIds = programs.filter((program) => program.hasUnsentEdits && !program.isRestorable).map(({ id }) => id);
   if (unsentIds.length === 0) return null;
 
@@ -55,7 +55,7 @@ function UnsentNotice(): ReactNode {
       tone="link"
       icon={RefreshCw}
       message={t('programs.send.pending', { count: unsentIds.length })}
-      action={{ label: t('programs.send.action'), onPress: () => send(unsentIds), isBusy }}
+      action={{ label: t('programs.send.action'), onPress: () => sendToDevice(unsentIds), isBusy }}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import type { ResolvedMedia } from '@/services/mediaSource';
 import { SourceImage } from './media/SourceImage';
-import type { ResolvedMedia } from './types';
 
 interface MediaThumbnailProps {
   media: ResolvedMedia;

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import type { ScaleMode } from '@/domain/playRequest';
+import type { ResolvedMedia } from '@/services/mediaSource';
 import { SourceImage } from './media/SourceImage';
 import { SourceVideo } from './media/SourceVideo';
 import { MediaThumbnail } from './MediaThumbnail';
-import type { PlaybackProps, ResolvedMedia } from './types';
+import type { PlaybackProps } from './types';
 
 interface MediaViewProps extends Pick<PlaybackProps, 'motion' | 'usesThumbnails' | 'volume'> {
   media: ResolvedMedia;

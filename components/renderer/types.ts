@@ -1,13 +1,4 @@
-import type { MediaItem } from '@/domain/media';
-import type { MediaSource } from '@/services/mediaSource';
-
-export interface ResolvedMedia {
-  item: MediaItem;
-  file: MediaSource;
-  thumbnail: MediaSource;
-}
-
-export type ResolveMedia = (mediaId: string) => ResolvedMedia | undefined;
+import type { ResolveMedia } from '@/services/mediaSource';
 
 /** `paused` freezes content where it is. `still` is a fixed picture that starts no timer, animation or player. */
 export type Motion = 'playing' | 'paused' | 'still';

@@ -40,7 +40,7 @@ export function AppSection(): ReactNode {
         />
         <Divider />
         <ListRow
-          title={t('settings.app.licences')}
+          title={t('settings.app.licenses')}
           leading={<Icon icon={Type} tone="link" />}
           trailing={chevron}
           onPress={() => setOpenSheet('licenses')}

@@ -13,7 +13,7 @@ export function FontLicenses(): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <SheetContent title={t('settings.app.licences')}>
+    <SheetContent title={t('settings.app.licenses')}>
       {FONTS.map(({ displayName, regularFamily, copyright }) => (
         <View key={displayName}>
           <Text variant="heading" style={{ fontFamily: regularFamily }}>

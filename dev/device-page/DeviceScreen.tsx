@@ -2,10 +2,10 @@ import isEqual from 'fast-deep-equal';
 import { memo, useCallback, useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { OutputView } from '@/components/renderer/OutputView';
-import type { ResolveMedia } from '@/components/renderer/types';
 import { Text } from '@/components/ui/Text';
 import { colors, radii } from '@/constants/theme';
 import type { MediaItem } from '@/domain/media';
+import type { ResolveMedia } from '@/services/mediaSource';
 import type { DeviceSnapshot } from '../fake-device/control/controlProtocol';
 import { getMediaSource } from './controlClient';
 

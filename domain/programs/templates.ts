@@ -22,13 +22,13 @@ interface TemplateOptions {
 
 type Template = (context: TemplateLayers & TemplateOptions & { frame: Frame; shape: CanvasShape }) => Layer[];
 
-const ticker: Template = ({ frame, shape, getText, createScroll, createCredits }) => [
+const layOutTicker: Template = ({ frame, shape, getText, createScroll, createCredits }) => [
   shape === 'portrait'
     ? createCredits(frame, getText('ticker'))
     : createScroll(centerInFrame(frame, frame.w, frame.w * (shape === 'tiny' ? 0.6 : 0.26)), getText('ticker')),
 ];
 
-const storefront: Template = ({ frame, shape, media, getText, ...layers }) => {
+const layOutStorefront: Template = ({ frame, shape, media, getText, ...layers }) => {
   const item = media.find(({ kind }) => kind === 'video') ?? media[0];
   const createPicture = (pictureFrame: Frame): Layer =>
     item
@@ -54,7 +54,7 @@ const storefront: Template = ({ frame, shape, media, getText, ...layers }) => {
   return [createPicture(pictureFrame), layers.createAnalogClock(clockFrame), tickerLayer];
 };
 
-const clock: Template = ({ frame, shape, getText, createAnalogClock, createDigitalClock, createHeadline }) => {
+const layOutClock: Template = ({ frame, shape, getText, createAnalogClock, createDigitalClock, createHeadline }) => {
   const createMessage = (messageFrame: Frame): Layer =>
     createHeadline(messageFrame, getText('welcome'), { font: 'lobster-two', color: '#fde047' });
 
@@ -72,7 +72,7 @@ const clock: Template = ({ frame, shape, getText, createAnalogClock, createDigit
   return [createAnalogClock(clockFrame), createMessage(messageFrame), createDigitalClock(timeFrame)];
 };
 
-const offer: Template = ({ frame, shape, getText, createHeadline }) => {
+const layOutOffer: Template = ({ frame, shape, getText, createHeadline }) => {
   const [headlineFrame, detailFrame] =
     shape === 'strip' ? splitColumns(frame, frame.w * 0.55) : splitRows(frame, frame.h * 0.7);
   return [
@@ -85,7 +85,7 @@ const offer: Template = ({ frame, shape, getText, createHeadline }) => {
   ];
 };
 
-const open: Template = ({ frame, shape, getText, createHeadline, createScroll, createBorder }) => {
+const layOutOpen: Template = ({ frame, shape, getText, createHeadline, createScroll, createBorder }) => {
   const createSign = (signFrame: Frame): Layer =>
     createHeadline(signFrame, getText('open'), { font: 'barlow-condensed', color: '#f472b6' });
   const color = '#67e8f9';
@@ -101,7 +101,14 @@ const open: Template = ({ frame, shape, getText, createHeadline, createScroll, c
   ];
 };
 
-const TEMPLATES: Record<TemplateId, Template> = { blank: () => [], ticker, storefront, clock, offer, open };
+const TEMPLATES: Record<TemplateId, Template> = {
+  blank: () => [],
+  ticker: layOutTicker,
+  storefront: layOutStorefront,
+  clock: layOutClock,
+  offer: layOutOffer,
+  open: layOutOpen,
+};
 
 /** Lays out a template for the shape of `resolution`. */
 export function createTemplateDesign(templateId: TemplateId, options: TemplateOptions): TemplateDesign {

@@ -34,8 +34,8 @@ test('Settings', async ({ page, t, network, capture, connectToDevice, openTab })
 
   await page.getByText(t('settings.app.privacy')).scrollIntoViewIfNeeded();
   await capture('settings-device-and-app');
-  await getButton(t('settings.app.licences')).click();
-  await capture('settings-licences');
+  await getButton(t('settings.app.licenses')).click();
+  await capture('settings-licenses');
   await getButton(t('common.close')).click();
   await getButton(t('common.language.title')).click();
   await capture('settings-language');

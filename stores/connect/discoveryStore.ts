@@ -72,7 +72,7 @@ export function createDiscoveryStore(services: Services, recentDevices: RecentDe
       return [...rememberedDevices, ...offlineDevices].map(({ ip }) => ip);
     }
 
-    function resume(): void {
+    function resumeDiscovery(): void {
       dropDevices((deviceId) => {
         const reply = latestReplies.get(deviceId);
         return !reply || !isOnlineAt(reply, Date.now());
@@ -99,7 +99,7 @@ export function createDiscoveryStore(services: Services, recentDevices: RecentDe
       });
     }
 
-    function pause(): void {
+    function pauseDiscovery(): void {
       if (!discovery) return;
       discovery.stop();
       discovery = null;
@@ -115,13 +115,13 @@ export function createDiscoveryStore(services: Services, recentDevices: RecentDe
 
       start: () => {
         const unsubscribe = services.lifecycle.subscribe((isForeground) => {
-          pause();
-          if (isForeground) resume();
+          pauseDiscovery();
+          if (isForeground) resumeDiscovery();
         });
-        if (services.lifecycle.isForeground()) resume();
+        if (services.lifecycle.isForeground()) resumeDiscovery();
         return () => {
           unsubscribe();
-          pause();
+          pauseDiscovery();
         };
       },
 

@@ -25,7 +25,7 @@ async function checkProgram({ media, device }: Connection, content: ProgramConte
 }
 
 /** Brings the record up to date after a reset or an unconfirmed send. */
-async function settleRecord(context: SyncContext, programId: string): Promise<void> {
+async function refreshRecord(context: SyncContext, programId: string): Promise<void> {
   const { connection, table } = context;
   await table.update(programId, (record) => applyStorageId(record, getStorageId(connection)));
   if (table.records.get(programId)?.unconfirmedContent) await pullProgram(context, connection.client, programId);
@@ -82,7 +82,7 @@ export function sendProgram(
   return context.runExclusive(programId, async () => {
     await table.load();
     const wasOnDevice = Boolean(table.records.get(programId)?.deviceVersion);
-    await settleRecord(context, programId);
+    await refreshRecord(context, programId);
     return attemptSend(wasOnDevice, true);
   });
 }
@@ -93,7 +93,7 @@ export function deleteFromDevice(context: SyncContext, programId: string): Promi
 
   return context.runExclusive(programId, async () => {
     const hadConflict = table.records.get(programId)?.hasConflict;
-    await settleRecord(context, programId);
+    await refreshRecord(context, programId);
     // A program that a reset erased may be back: sent before the reset was reported, or restored by another phone.
     if (table.records.get(programId)?.isRestorable) await pullProgram(context, connection.client, programId);
     const record = table.records.get(programId);

@@ -4,11 +4,11 @@ import { createNodeServices } from '@/dev/services/node/createNodeServices';
 import { createReply, createSimulatedNetwork } from '@/dev/services/node/simulatedNetwork';
 import { HOTSPOT_PASSWORD, LOBBY_WALL_PASSWORD } from '@/dev/testPasswords';
 import { setUpFakeNetwork } from '../support/fakeNetwork';
+import { pressButton } from '../support/pressControls';
 import { renderApp } from '../support/renderApp';
 
 const getNetwork = setUpFakeNetwork({ profiles: [BAR_TICKER, LOBBY_WALL] });
 
-const pressButton = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 const findHomeTab = () => screen.findByRole('tab', { name: 'Home' });
 
 async function scanCode(text: string) {

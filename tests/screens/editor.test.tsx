@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import * as keyboardController from 'react-native-keyboard-controller';
 import { HAPPY_HOUR_PROGRAM } from '@/dev/sample-content/programs';
 import { setUpFakeNetwork } from '../support/fakeNetwork';
+import { pressButton } from '../support/pressControls';
 import { connectToDevice, openTab, renderApp } from '../support/renderApp';
 
 const DEVICE_ID = 'SN7F21';
@@ -15,7 +16,6 @@ const getDeviceLayers = (programId: string) =>
   getDevice()
     .listPrograms()
     .find(({ id }) => id === programId)?.layers;
-const pressButton = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 const pressRadio = (name: string) => fireEvent.press(screen.getByRole('radio', { name }));
 
 afterEach(() => jest.restoreAllMocks());

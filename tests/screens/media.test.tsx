@@ -3,6 +3,7 @@ import { SHOP_WINDOW, SHOP_WINDOW_ID } from '@/dev/fake-device/profiles';
 import { pressBack, setUpBackButton } from '../support/backButton';
 import { setUpFakeNetwork } from '../support/fakeNetwork';
 import { createPlayRequest } from '../support/mediaItems';
+import { pressByLabel } from '../support/pressControls';
 import { connectToDevice, openTab, renderApp } from '../support/renderApp';
 
 const getNetwork = setUpFakeNetwork({ profiles: [SHOP_WINDOW], getNowMs: () => Date.parse('2027-01-13T11:55Z') });
@@ -16,10 +17,6 @@ async function openMedia() {
   await screen.findByLabelText('Play Sale.png');
 }
 
-async function pressLabel(label: string) {
-  fireEvent.press(await screen.findByLabelText(label));
-}
-
 const getTile = (name: string) => screen.getByLabelText(new RegExp(`^${name}, `));
 const listPlayBodies = () =>
   getDevice()
@@ -29,10 +26,10 @@ const listPlayBodies = () =>
 test('the play button of a tile sends one request, with the scale last chosen in the sheet', async () => {
   await openMedia();
   fireEvent.press(getTile('Waves.mp4'));
-  await pressLabel('Fill');
-  await pressLabel('Close');
+  await pressByLabel('Fill');
+  await pressByLabel('Close');
 
-  await pressLabel('Play Sale.png');
+  await pressByLabel('Play Sale.png');
 
   await screen.findByText('Playing “Sale.png”');
   expect(listPlayBodies()).toMatchObject([{ mediaIds: ['sale'], mode: 'single', scale: 'fill' }]);
@@ -41,7 +38,7 @@ test('the play button of a tile sends one request, with the scale last chosen in
 test('a list of one item disables Play now and says why', async () => {
   await openMedia();
   fireEvent.press(getTile('Sale.png'));
-  await pressLabel('List loop');
+  await pressByLabel('List loop');
 
   expect(screen.getByLabelText('Play now')).toBeDisabled();
   expect(screen.getByText('A list loop needs at least 2 items.')).toBeOnTheScreen();
@@ -56,7 +53,7 @@ test('the sheet reopens on the playing list, which a screen reader can reorder',
 
   const handle = await screen.findByLabelText('Reorder Coffee.jpg, 3 of 3');
   fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
-  await pressLabel('Play now');
+  await pressByLabel('Play now');
 
   await waitFor(() => expect(listPlayBodies().at(-1)).toEqual(createPlayRequest(['sale', 'coffee', 'waves'])));
 });
@@ -66,8 +63,8 @@ test('the sheet says when a slot takes over, and "Until I stop it" overrides the
   fireEvent.press(getTile('Sale.png'));
   await screen.findByText('“Lunch menu” takes over at 12:00.');
 
-  await pressLabel('Until I stop it');
-  await pressLabel('Play now');
+  await pressByLabel('Until I stop it');
+  await pressByLabel('Play now');
 
   await waitFor(() => expect(listPlayBodies()).toMatchObject([{ overridesSchedule: true }]));
 });
@@ -76,7 +73,7 @@ test('a failed play keeps the sheet open, and Retry sends it again', async () =>
   await openMedia();
   getDevice().replyNonJson({ path: '/playback/media' });
   fireEvent.press(getTile('Sale.png'));
-  await pressLabel('Play now');
+  await pressByLabel('Play now');
 
   const retryButton = await screen.findByText('Retry');
   expect(screen.getByLabelText('Play now')).toBeEnabled();
@@ -98,13 +95,13 @@ test('media that a program uses is not deleted, and the program is named', async
 test('deleting a selection asks first, and keeps the items that programs use', async () => {
   await openMedia();
   await screen.findByText('On screen');
-  await pressLabel('Select');
+  await pressByLabel('Select');
   ['Sale.png', 'Sunset loop.mp4', 'Open.jpg'].forEach((name) => fireEvent.press(getTile(name)));
-  await pressLabel('Delete selected');
+  await pressByLabel('Delete selected');
   await screen.findByText('Delete 2 items?');
   expect(getDevice().listMedia()).toHaveLength(6);
 
-  await pressLabel('Delete');
+  await pressByLabel('Delete');
 
   await screen.findByText('Deleted 2 items');
   expect(

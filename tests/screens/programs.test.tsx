@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SHOP_WINDOW_ID } from '@/dev/fake-device/profiles';
 import { createNodeServices } from '@/dev/services/node/createNodeServices';
 import { setUpFakeNetwork } from '../support/fakeNetwork';
+import { pressButton } from '../support/pressControls';
 import { findDeviceProgram } from '../support/programs';
 import { connectToDevice, openTab, renderApp } from '../support/renderApp';
 
@@ -13,10 +14,6 @@ async function openPrograms(services = createNodeServices(getNetwork())) {
   openTab('Programs');
   await screen.findByTestId('program-row-happy-hour');
   return { services, device: getNetwork().getDevice(SHOP_WINDOW_ID) };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function renameHappyHour(name: string) {

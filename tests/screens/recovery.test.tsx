@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { SHOP_WINDOW_ID } from '@/dev/fake-device/profiles';
 import * as dial from '@/domain/clock/dial';
 import { setUpFakeNetwork } from '../support/fakeNetwork';
+import { pressButton } from '../support/pressControls';
 import { connectToDevice, openTab, renderApp } from '../support/renderApp';
 
 const getNetwork = setUpFakeNetwork();
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useCalendars } from 'expo-localization';
 import { BAR_TICKER, BAR_TICKER_ID, SHOP_WINDOW, SHOP_WINDOW_ID } from '@/dev/fake-device/profiles';
 import { SAMPLE_SLOTS } from '@/dev/sample-content/schedule';
 import { setUpFakeNetwork } from '../support/fakeNetwork';
+import { pressByLabel } from '../support/pressControls';
 import { connectToDevice, openTab, renderApp } from '../support/renderApp';
 
 const getNetwork = setUpFakeNetwork({ profiles: [SHOP_WINDOW, BAR_TICKER] });
@@ -13,7 +14,6 @@ const MONDAY_LUNCH = 'Lunch menu, Monday 12:00 to 15:00';
 
 const setClockFormat = (uses24hourClock) =>
   jest.mocked(useCalendars).mockReturnValue([{ uses24hourClock, timeZone: 'UTC' }] as never);
-const press = async (label) => fireEvent.press(await screen.findByLabelText(label));
 
 async function openSchedule(deviceId = SHOP_WINDOW_ID) {
   await renderApp(getNetwork());
@@ -26,9 +26,9 @@ async function replaceDeviceSlots(slots) {
 }
 
 async function deleteMondaySale() {
-  await press(MONDAY_SALE);
-  await press('Monday only');
-  await press('Delete');
+  await pressByLabel(MONDAY_SALE);
+  await pressByLabel('Monday only');
+  await pressByLabel('Delete');
   await screen.findByText('Changes not sent');
 }
 
@@ -40,26 +40,26 @@ test('a slot deleted for one day stays on the others, and Undo returns it', asyn
   await deleteMondaySale();
   expect(screen.queryByLabelText(MONDAY_SALE, { includeHiddenElements: true })).toBeNull();
   expect(await screen.findByLabelText('Summer sale, Tuesday 09:00 to 12:00')).toBeOnTheScreen();
-  await press('Undo');
+  await pressByLabel('Undo');
 
   expect(await screen.findByLabelText(MONDAY_SALE)).toBeOnTheScreen();
 });
 
 test('a slot that touches the next one can be saved', async () => {
   await openSchedule();
-  await press(MONDAY_LUNCH);
-  await press('Monday only');
+  await pressByLabel(MONDAY_LUNCH);
+  await pressByLabel('Monday only');
 
-  await press('Save');
+  await pressByLabel('Save');
 
   expect(await screen.findByText('Changes not sent')).toBeOnTheScreen();
 });
 
 test('a slot without days cannot be saved, and the form says why', async () => {
   await openSchedule();
-  await press('Summer sale, Saturday 10:00 to 17:00');
+  await pressByLabel('Summer sale, Saturday 10:00 to 17:00');
 
-  await press('Saturday');
+  await pressByLabel('Saturday');
 
   expect(await screen.findByText('Choose at least one day.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Save')).toBeDisabled();
@@ -69,9 +69,9 @@ test('00:30 and 12:30 reopen as 12:30 AM and 12:30 PM on a 12-hour phone', async
   setClockFormat(false);
   await replaceDeviceSlots([{ id: 'night', days: [1], start: '00:30', end: '12:30', programId: 'night-clock' }]);
   await openSchedule();
-  await press('Monday, 1 slot');
+  await pressByLabel('Monday, 1 slot');
 
-  await press('Night clock, Monday 12:30 AM to 12:30 PM');
+  await pressByLabel('Night clock, Monday 12:30 AM to 12:30 PM');
 
   expect(await screen.findByLabelText('Start, 12:30 AM')).toBeOnTheScreen();
   expect(screen.getByLabelText('End, 12:30 PM')).toBeOnTheScreen();
@@ -82,10 +82,10 @@ test('the week of another phone is replaced only after the operator agrees', asy
   await deleteMondaySale();
   await replaceDeviceSlots([]);
 
-  await press('Send to device');
+  await pressByLabel('Send to device');
   await screen.findByText('Another phone changed the schedule');
   expect(getDevice().listSlots()).toEqual([]);
-  await press('Replace it with mine');
+  await pressByLabel('Replace it with mine');
 
   await screen.findByText('The box is up to date');
   expect(getDevice().listSlots()).toHaveLength(SAMPLE_SLOTS.length);
@@ -95,7 +95,7 @@ test('a send warns first when the screen would be black between slots', async ()
   getNetwork().getDevice(BAR_TICKER_ID).seedContent({ programCount: 1 });
   await openSchedule(BAR_TICKER_ID);
 
-  await press('Send to device');
+  await pressByLabel('Send to device');
 
   expect(await screen.findByText('The screen will be black between slots')).toBeOnTheScreen();
 });
@@ -110,18 +110,20 @@ test('a failure among the unsent programs says which reached the box, and sends 
   device.replyWithCode(7, 'full', { method: 'PUT', path: '/programs/seed-program-2' });
   await screen.findByText('Changes not sent');
 
-  await press('Send to device');
-  await press('Send anyway');
-  await press('Send programs and schedule');
+  await pressByLabel('Send to device');
+  await pressByLabel('Send anyway');
+  await pressByLabel('Send programs and schedule');
 
-  expect(await screen.findByText('Only “Program 1” reached the box. It keeps its previous schedule.')).toBeTruthy();
+  expect(
+    await screen.findByText('Only “Program 1” reached the box. It keeps its previous schedule.'),
+  ).toBeOnTheScreen();
   expect(device.listSlots()).toEqual([]);
 });
 
 test('with no programs, the empty state leads to creating one', async () => {
   await openSchedule(BAR_TICKER_ID);
 
-  await press('Create a program');
+  await pressByLabel('Create a program');
 
   expect(await screen.findByText('New program')).toBeOnTheScreen();
 });

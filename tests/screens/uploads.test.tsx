@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { BAR_TICKER_ID } from '@/dev/fake-device/profiles';
 import { setUpFakeNetwork } from '../support/fakeNetwork';
 import { getFixturePath, MIB } from '../support/mediaFiles';
+import { pressButton } from '../support/pressControls';
 import { connectToDevice, openTab, renderApp } from '../support/renderApp';
 import { CHUNK_PATH, COMPLETE_PATH, setUpVideoFiles } from '../support/uploads';
 
@@ -11,10 +12,6 @@ const PHOTO = getFixturePath('with_location.jpg');
 // A stopped clock keeps the change of minute from re-rendering the Media tab during a test.
 const getNetwork = setUpFakeNetwork({ getNowMs: () => Date.parse('2027-01-13T10:00:00Z') });
 const createVideo = setUpVideoFiles();
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openMediaTab() {
   const services = await renderApp(getNetwork());
