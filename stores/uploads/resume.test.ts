@@ -39,6 +39,16 @@ test('a socket that closes at 60% resumes from the acknowledged offset, and the 
   expect(hashBytes(device.readMediaFile(id!))).toBe(LARGE_VIDEO_HASH);
 });
 
+test('a truncated reply to a chunk resumes by itself', async () => {
+  const { device, pickFiles, waitForPhases } = await connectQueue();
+  device.replyRaw({ body: '{"code":0,"da' }, { path: CHUNK_PATH });
+
+  const [id] = await pickFiles(LARGE_VIDEO);
+  await waitForPhases('done');
+
+  expect(hashBytes(device.readMediaFile(id!))).toBe(LARGE_VIDEO_HASH);
+});
+
 test('a completion answered 20 s after the last byte shows finishing, then exactly one item', async () => {
   jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
   const { device, pickFiles, waitForPhases } = await connectQueue();

@@ -1,4 +1,4 @@
-import { DeviceUnreachableError, hasReplyCode, RequestCancelledError } from '@/api/errors';
+import { DeviceUnreachableError, hasReplyCode, NotPlayerError, RequestCancelledError } from '@/api/errors';
 import { INITIAL_CHUNK_BYTES, MIN_CHUNK_BYTES } from '@/api/upload/chunkSize';
 import { transferFile } from '@/api/upload/transferFile';
 import type { MediaItem } from '@/domain/media';
@@ -26,6 +26,8 @@ function isResumable(error: unknown): boolean {
   return (
     error instanceof DeviceUnreachableError ||
     error instanceof RequestCancelledError ||
+    // On Android, a reply that is cut off arrives as truncated text.
+    error instanceof NotPlayerError ||
     hasReplyCode(error, 'offsetMismatch') ||
     // A restarted device has forgotten the upload.
     hasReplyCode(error, 'notFound')
