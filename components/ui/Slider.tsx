@@ -1,5 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { colors } from '@/constants/theme';
 
 interface SliderProps {
@@ -14,21 +14,26 @@ interface SliderProps {
 
 /** An integer slider. A new `value` does not move the thumb while a finger holds it. */
 export function Slider({ label, value, min, max, onChange, onChangeEnd }: SliderProps): ReactNode {
-  const [valueAtDragStart, setValueAtDragStart] = useState<number | null>(null);
+  const [drag, setDrag] = useState<{ heldValue: number; isEnded: boolean } | null>(null);
+
+  // The native thumb moves only when its prop changes, so the dropped value is passed once before a rolled-back one.
+  useEffect(() => {
+    if (drag?.isEnded) setDrag(null);
+  }, [drag]);
 
   return (
     <NativeSlider
       accessibilityLabel={label}
       aria-valuenow={value}
-      value={valueAtDragStart ?? value}
+      value={drag?.heldValue ?? value}
       minimumValue={min}
       maximumValue={max}
       step={1}
       tapToSeek
-      onSlidingStart={() => setValueAtDragStart(value)}
+      onSlidingStart={() => setDrag({ heldValue: value, isEnded: false })}
       onValueChange={onChange}
       onSlidingComplete={(finalValue) => {
-        setValueAtDragStart(null);
+        setDrag({ heldValue: finalValue, isEnded: true });
         onChangeEnd?.(finalValue);
       }}
       minimumTrackTintColor={colors.accent}

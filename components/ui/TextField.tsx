@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { FieldInput, type FieldInputProps } from './FieldInput';
 import { MAX_CHROME_FONT_SCALE, Text } from './Text';
 
@@ -27,6 +28,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   const labelHeight = LABEL_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_CHROME_FONT_SCALE);
   const validBorderClass = isFocused ? 'border-accent' : 'border-outline';
 
