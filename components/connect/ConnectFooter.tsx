@@ -1,14 +1,17 @@
 import { router } from 'expo-router';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useAppStores } from '@/context/AppStoresContext';
 import { parseAddress, type AddressProblem } from '@/domain/network/address';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 /** Neither system's number pad has the colon before a port. These two keyboards show digits and offer it. */
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visible-password';
@@ -17,6 +20,7 @@ export function ConnectFooter(): ReactNode {
   const { t } = useTranslation();
   const { discovery, connectToAddress } = useAppStores().connect;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isLargeText = useIsLargeText();
   const [text, setText] = useState('');
   const [problem, setProblem] = useState<AddressProblem | undefined>();
 
@@ -57,7 +61,18 @@ export function ConnectFooter(): ReactNode {
           onChangeText={changeText}
           onSubmitEditing={submitAddress}
         />
-        <Button variant="secondary" label={t('connect.manual.connect')} onPress={submitAddress} />
+        {isLargeText ? (
+          <IconButton
+            isLarge
+            variant="raised"
+            icon={ArrowRight}
+            label={t('connect.manual.connect')}
+            onPress={submitAddress}
+            className="self-center"
+          />
+        ) : (
+          <Button variant="secondary" label={t('connect.manual.connect')} onPress={submitAddress} />
+        )}
       </View>
       {!isKeyboardVisible && (
         <Button icon={ScanLine} label={t('connect.scan.action')} onPress={() => router.navigate('/scan')} />

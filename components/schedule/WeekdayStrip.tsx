@@ -7,7 +7,7 @@ import { WEEK_DAYS } from '@/domain/schedule/weekLayout';
 import type { ScheduleSlot } from '@/domain/slot';
 import { useDeviceWeekTime } from '@/hooks/useDeviceWeekTime';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
+import { MAX_CHROME_FONT_SCALE, Text } from '../ui/Text';
 import { GUTTER_WIDTH } from './gridGeometry';
 
 interface WeekdayStripProps {
@@ -54,6 +54,7 @@ export function WeekdayStrip({ slots, openDay, onOpenDay }: WeekdayStripProps): 
                 tone={isHighlighted ? 'foreground' : plainTone}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
                 className="capitalize"
               >
                 {formatWeekday(day, 'short')}

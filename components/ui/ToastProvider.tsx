@@ -6,6 +6,7 @@ import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { ToastContext, type ShowToast, type ToastRequest } from '@/context/ToastContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -28,6 +29,8 @@ function ToastCard({
   action,
   onDismiss,
 }: ToastRequest & { onDismiss: () => void }): ReactNode {
+  const widthClass = useIsLargeText() ? 'min-w-full' : 'min-w-[70%]';
+
   return (
     <View className="items-center px-3">
       <View
@@ -39,7 +42,7 @@ function ToastCard({
           accessible={false}
           tabIndex={-1}
           onPress={onDismiss}
-          className="min-w-[70%] flex-1 flex-row items-center gap-3 py-1.5 pr-2"
+          className={`flex-1 flex-row items-center gap-3 py-1.5 pr-2 ${widthClass}`}
         >
           <Icon {...TONE_ICONS[tone]} size={22} />
           <View className="flex-1">

@@ -9,6 +9,7 @@ import { Slider } from '@/components/ui/Slider';
 import { useEditorState } from '@/context/EditorContext';
 import { MIN_FONT_SIZE_PX } from '@/domain/editor/fitText';
 import type { LayerOf } from '@/domain/layer';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLayerEditor } from '@/hooks/useLayerEditor';
 import { ColorField } from '../fields/ColorField';
 import { FontField } from '../fields/FontField';
@@ -27,6 +28,7 @@ const ALIGNMENTS = [
 /** The text and its style, for a text layer and for scrolling text. */
 export function TextPanel({ layer }: { layer: LayerOf<'text' | 'scroll'> }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { setFields, adjustFields, endStep } = useLayerEditor(layer);
   const isOverflowing = useEditorState((state) => state.overflowingLayerIds.includes(layer.id));
   const canvasH = useEditorState((state) => state.history.present.canvasH);
@@ -37,7 +39,12 @@ export function TextPanel({ layer }: { layer: LayerOf<'text' | 'scroll'> }): Rea
     <>
       <LayerTextField value={layer.text} onChange={(text) => adjustFields({ text })} onChangeEnd={endStep} />
       <View className="flex-row items-start gap-3">
-        <PixelField {...sizeProps} max={canvasH} onCommit={(fontSize) => setFields({ fontSize })} className="w-28" />
+        <PixelField
+          {...sizeProps}
+          max={canvasH}
+          onCommit={(fontSize) => setFields({ fontSize })}
+          className={isLargeText ? 'w-40' : 'w-28'}
+        />
         <View className="flex-1 pt-1">
           <Slider
             {...sizeProps}
