@@ -7,6 +7,10 @@ export function auditPage(page: Page): Promise<string[]> {
   return page.evaluate((minTargetSize) => {
     const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'slider', 'switch', 'tab'];
     const roleSelector = ['input', 'textarea', ...CONTROL_ROLES.map((role) => `[role=${role}]`)].join();
+    // Seven columns drawn to scale cannot hold full-size targets on a narrow phone. The day view has one for each slot.
+    const weekGridSelector = '[data-testid=schedule-week] *, [data-testid^=schedule-weekday-]';
+    // Timeline's own touchables take no props. Each row inside them has a role and a name, and is audited.
+    const timelineSelector = '[data-testid^=schedule-day] :not([role])';
     const getName = (element: Element) => element.getAttribute('aria-label') ?? element.textContent;
 
     const listVisible = (selector: string) =>
@@ -24,7 +28,9 @@ export function auditPage(page: Page): Promise<string[]> {
       return [
         !control.matches(roleSelector) && `${description} has no role`,
         !getName(control) && `${description} has no name`,
-        Math.min(width, height) < minTargetSize && `${description} measures ${width}×${height}`,
+        Math.min(width, height) < minTargetSize &&
+          !control.matches(weekGridSelector) &&
+          `${description} measures ${width}×${height}`,
       ].filter((problem) => problem !== false);
     }
 
@@ -35,7 +41,7 @@ export function auditPage(page: Page): Promise<string[]> {
 
     // react-native-web gives a Pressable a tabindex of 0, and a Text a dir of auto.
     return [
-      ...listVisible(`${roleSelector}, [tabindex="0"]`).flatMap(listControlProblems),
+      ...listVisible(`${roleSelector}, [tabindex="0"]:not(${timelineSelector})`).flatMap(listControlProblems),
       ...listVisible(`${roleSelector}, [dir=auto]`)
         .filter(isOverflowing)
         .map((element) => `"${getName(element)}" overflows the window`),
