@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { createClosedPath, getPathPose } from './closedPath';
 
-const length = (min, max) => fc.integer({ min: min * 100, max: max * 100 }).map((value) => value / 100);
+const getLengthArbitrary = (min, max) => fc.integer({ min: min * 100, max: max * 100 }).map((value) => value / 100);
 const pathInput = fc.record({
   shape: fc.constantFrom('ellipse', 'rectangle', 'triangle', 'diamond'),
-  halfWidth: length(0.3, 80),
-  halfHeight: length(0.3, 80),
-  cornerRadius: length(0.6, 1.8),
+  halfWidth: getLengthArbitrary(0.3, 80),
+  halfHeight: getLengthArbitrary(0.3, 80),
+  cornerRadius: getLengthArbitrary(0.6, 1.8),
 });
 const STEP = 0.01;
 

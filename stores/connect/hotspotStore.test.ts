@@ -9,8 +9,8 @@ import { setUpFakeNetwork } from '@/tests/support/fakeNetwork';
 
 const getNetwork = setUpFakeNetwork({ profiles: [BAR_TICKER, LOBBY_WALL] });
 const openConnect = setUpConnectStores(getNetwork);
-const getOpenBox = () => getNetwork().getDevice(BAR_TICKER.id);
-const getLockedBox = () => getNetwork().getDevice(LOBBY_WALL.id);
+const getOpenDevice = () => getNetwork().getDevice(BAR_TICKER.id);
+const getLockedDevice = () => getNetwork().getDevice(LOBBY_WALL.id);
 const getCode = ({ hotspotCode }: FakeDevice) => parseScanCode(hotspotCode)!;
 
 async function scanHotspot(device: FakeDevice, phoneState: Partial<FakePhoneState> = {}) {
@@ -28,7 +28,7 @@ describe('joining', () => {
     const stepKinds = new Set();
     app.hotspot.subscribe(({ step }) => step && stepKinds.add(step.kind));
 
-    await app.connectToCode(getCode(getOpenBox()));
+    await app.connectToCode(getCode(getOpenDevice()));
 
     expect([...stepKinds]).toEqual(['joining', 'locating', 'signingIn']);
     expect(app.phone.state).toMatchObject({ joinedSsid: 'LED-2B88', isBoundToWifi: true });
@@ -36,7 +36,7 @@ describe('joining', () => {
   });
 
   test('explains a missing permission before asking for it', async () => {
-    const app = await scanHotspot(getOpenBox(), { joinPermission: 'grantedOnRequest' });
+    const app = await scanHotspot(getOpenDevice(), { joinPermission: 'grantedOnRequest' });
     expect(app.hotspot.getState().step).toEqual({ kind: 'permission' });
     expect(app.phone.state.joinPermission).toBe('grantedOnRequest');
 
@@ -46,9 +46,9 @@ describe('joining', () => {
   });
 
   test('connects when the system reports a failure and the box answers on a later poll', async () => {
-    getOpenBox().loseReply({ path: '/device', count: 3 });
+    getOpenDevice().loseReply({ path: '/device', count: 3 });
 
-    const app = await scanHotspot(getOpenBox(), { joinResult: 'unconfirmed' });
+    const app = await scanHotspot(getOpenDevice(), { joinResult: 'unconfirmed' });
 
     expect(app.getConnectedId()).toBe(BAR_TICKER.id);
   });
@@ -56,16 +56,16 @@ describe('joining', () => {
   test('does not sign in to a box with another SSID at the shared address', async () => {
     const app = openConnect();
 
-    await app.connectToCode({ ...getCode(getOpenBox()), address: getLockedBox().address });
+    await app.connectToCode({ ...getCode(getOpenDevice()), address: getLockedDevice().address });
 
     expect(app.getConnectedId()).toBe(BAR_TICKER.id);
-    expect(listRequestLines(getLockedBox())).not.toContain('POST /session');
+    expect(listRequestLines(getLockedDevice())).not.toContain('POST /session');
   });
 
   test('offers a manual join after 10 s without an answer', async () => {
     const app = openConnect();
-    getOpenBox().unplug();
-    const request = app.connectToCode(getCode(getOpenBox()));
+    getOpenDevice().unplug();
+    const request = app.connectToCode(getCode(getOpenDevice()));
     await waitUntil(() => expect(app.hotspot.getState().step).toEqual({ kind: 'locating' }));
 
     jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 10_000);
@@ -77,7 +77,7 @@ describe('joining', () => {
 
 describe('a manual join', () => {
   test('is offered when the permission is refused', async () => {
-    const app = await scanHotspot(getOpenBox(), { joinPermission: 'refused' });
+    const app = await scanHotspot(getOpenDevice(), { joinPermission: 'refused' });
 
     await app.hotspot.getState().requestPermission();
 
@@ -85,7 +85,7 @@ describe('a manual join', () => {
   });
 
   test('connects on the return to the app', async () => {
-    const app = await scanHotspot(getOpenBox(), { joinResult: 'locationOff' });
+    const app = await scanHotspot(getOpenDevice(), { joinResult: 'locationOff' });
 
     app.services.lifecycle.setForeground(false);
     app.services.lifecycle.setForeground(true);
@@ -94,7 +94,7 @@ describe('a manual join', () => {
   });
 
   test('connects on a network change', async () => {
-    const app = await scanHotspot(getOpenBox(), { joinResult: 'wifiOff' });
+    const app = await scanHotspot(getOpenDevice(), { joinResult: 'wifiOff' });
 
     app.phone.setWifiNetwork(LOOPBACK_WIFI);
 
@@ -106,7 +106,7 @@ describe('the network', () => {
   const RELEASED = { joinedSsid: null };
 
   test('is released on Disconnect', async () => {
-    const app = await scanHotspot(getOpenBox());
+    const app = await scanHotspot(getOpenDevice());
 
     app.session.getState().disconnect();
 
@@ -114,7 +114,7 @@ describe('the network', () => {
   });
 
   test('is kept when Connect closes for Home', async () => {
-    const app = await scanHotspot(getOpenBox());
+    const app = await scanHotspot(getOpenDevice());
 
     app.reopenConnect();
 
@@ -122,8 +122,8 @@ describe('the network', () => {
   });
 
   test('is released when the sign-in fails, and joined again by Retry', async () => {
-    getOpenBox().replyWithCode(42, 'busy', { path: '/session' });
-    const app = await scanHotspot(getOpenBox());
+    getOpenDevice().replyWithCode(42, 'busy', { path: '/session' });
+    const app = await scanHotspot(getOpenDevice());
     expect(app.phone.state).toMatchObject(RELEASED);
 
     app.signIn.getState().failure!.retry();
@@ -133,7 +133,7 @@ describe('the network', () => {
   });
 
   test('is kept through a wrong password', async () => {
-    const app = await scanHotspot(getLockedBox());
+    const app = await scanHotspot(getLockedDevice());
 
     await app.signIn.getState().submitPassword('wrong');
     await app.signIn.getState().submitPassword(LOBBY_WALL_PASSWORD);
@@ -143,7 +143,7 @@ describe('the network', () => {
   });
 
   test('is released when the password prompt is closed', async () => {
-    const app = await scanHotspot(getLockedBox());
+    const app = await scanHotspot(getLockedDevice());
 
     app.signIn.getState().cancel();
 
@@ -158,9 +158,9 @@ describe('the network', () => {
       return joinNetwork(ssid, password);
     };
 
-    await app.connectToCode(getCode(getOpenBox()));
+    await app.connectToCode(getCode(getOpenDevice()));
 
     expect(app.phone.state).toMatchObject(RELEASED);
-    expect(getOpenBox().requests).toEqual([]);
+    expect(getOpenDevice().requests).toEqual([]);
   });
 });

@@ -21,7 +21,11 @@ function createStorageWithRecord() {
   return storage;
 }
 
-test('a version 1 record loads, and a damaged one beside it is skipped', async () => {
+test('a version 1 record loads', async () => {
+  expect((await loadStore(createStorageWithRecord())).getState().devices).toEqual([DEVICE]);
+});
+
+test('a damaged record is skipped', async () => {
   const storage = createStorageWithRecord();
   storage.entries.set('dotcast/recentDevices/SN0000', '{"version":1,');
 

@@ -8,13 +8,13 @@ import { IdentityMismatchError } from './locateDevice';
 
 const getNetwork = setUpFakeNetwork({ profiles: [BAR_TICKER, { ...LOBBY_WALL, ip: '127.0.0.3' }] });
 const openConnect = setUpConnectStores(getNetwork);
-const getOpenBox = () => getNetwork().getDevice(BAR_TICKER.id);
-const getLockedBox = () => getNetwork().getDevice(LOBBY_WALL.id);
+const getOpenDevice = () => getNetwork().getDevice(BAR_TICKER.id);
+const getLockedDevice = () => getNetwork().getDevice(LOBBY_WALL.id);
 
 /** Answers the next `GET /device` of the locked box as another box that has taken its address. */
-function replaceLockedBox() {
-  const body = JSON.stringify({ code: 0, data: { ...getLockedBox().info, id: 'SN-OTHER' } });
-  getLockedBox().replyRaw({ headers: { 'Content-Type': 'application/json' }, body }, { path: '/device' });
+function replaceLockedDevice() {
+  const body = JSON.stringify({ code: 0, data: { ...getLockedDevice().info, id: 'SN-OTHER' } });
+  getLockedDevice().replyRaw({ headers: { 'Content-Type': 'application/json' }, body }, { path: '/device' });
 }
 
 async function openPasswordPrompt() {
@@ -25,7 +25,10 @@ async function openPasswordPrompt() {
 
 describe('a discovered box', () => {
   test('has the source address of its reply over real UDP', async () => {
-    expect(await openConnect().waitForDevice(LOBBY_WALL.id)).toMatchObject({ ...getLockedBox().info, ip: '127.0.0.3' });
+    expect(await openConnect().waitForDevice(LOBBY_WALL.id)).toMatchObject({
+      ...getLockedDevice().info,
+      ip: '127.0.0.3',
+    });
   });
 
   test('without a password is signed in to with one request', async () => {
@@ -35,14 +38,14 @@ describe('a discovered box', () => {
     await app.connectToDevice(device);
 
     expect(app.getConnectedId()).toBe(BAR_TICKER.id);
-    expect(listRequestLines(getOpenBox())).toEqual(['POST /session']);
+    expect(listRequestLines(getOpenDevice())).toEqual(['POST /session']);
   });
 
   test('is not signed in to once the operator cancels', async () => {
     const app = openConnect();
-    const releaseReplies = getOpenBox().holdReplies();
+    const releaseReplies = getOpenDevice().holdReplies();
     const request = app.connectToDevice(await app.waitForDevice(BAR_TICKER.id));
-    await waitUntil(() => expect(getOpenBox().requests).toHaveLength(1));
+    await waitUntil(() => expect(getOpenDevice().requests).toHaveLength(1));
 
     app.signIn.getState().cancel();
     releaseReplies();
@@ -54,7 +57,7 @@ describe('a discovered box', () => {
 
   test('gives way to a second box that is tapped while it is connecting', async () => {
     const app = await openPasswordPrompt();
-    getLockedBox().holdReplies();
+    getLockedDevice().holdReplies();
     const firstRequest = app.signIn.getState().submitPassword(LOBBY_WALL_PASSWORD);
 
     await Promise.all([firstRequest, app.connectToDevice(await app.waitForDevice(BAR_TICKER.id))]);
@@ -70,17 +73,17 @@ describe('a password', () => {
     await app.signIn.getState().submitPassword(LOBBY_WALL_PASSWORD);
 
     expect(app.getConnectedId()).toBe(LOBBY_WALL.id);
-    expect(listRequestLines(getLockedBox()).slice(0, 2)).toEqual(['GET /device', 'POST /session']);
+    expect(listRequestLines(getLockedDevice()).slice(0, 2)).toEqual(['GET /device', 'POST /session']);
   });
 
   test('is not sent when the address has passed to another box meanwhile', async () => {
     const app = await openPasswordPrompt();
-    replaceLockedBox();
+    replaceLockedDevice();
 
     await app.signIn.getState().submitPassword(LOBBY_WALL_PASSWORD);
 
     expect(app.signIn.getState().passwordPrompt?.error).toBeInstanceOf(IdentityMismatchError);
-    expect(listRequestLines(getLockedBox())).toEqual(['GET /device']);
+    expect(listRequestLines(getLockedDevice())).toEqual(['GET /device']);
   });
 
   test.each([
@@ -109,10 +112,10 @@ describe('an address that belongs to another box', () => {
   test('in a LAN code leads to the right box by id, with no sign-in to the other', async () => {
     const app = openConnect();
 
-    await app.connectToCode({ kind: 'lan', deviceId: BAR_TICKER.id, address: getLockedBox().address });
+    await app.connectToCode({ kind: 'lan', deviceId: BAR_TICKER.id, address: getLockedDevice().address });
 
     expect(app.getConnectedId()).toBe(BAR_TICKER.id);
-    expect(listRequestLines(getLockedBox())).toEqual(['GET /device']);
+    expect(listRequestLines(getLockedDevice())).toEqual(['GET /device']);
   });
 
   test('in a recent device fails, with no sign-in, when the right box is not on the network', async () => {
@@ -122,28 +125,28 @@ describe('an address that belongs to another box', () => {
     await app.connectToDevice(movedDevice);
 
     expect(app.signIn.getState().failure?.error).toBeInstanceOf(IdentityMismatchError);
-    expect(listRequestLines(getOpenBox())).toEqual(['GET /device']);
+    expect(listRequestLines(getOpenDevice())).toEqual(['GET /device']);
   });
 });
 
 describe('a typed address', () => {
   test('at which something else answers fails as not a player', async () => {
     const app = openConnect();
-    getOpenBox().replyNonJson();
+    getOpenDevice().replyNonJson();
 
-    await app.connectToAddress(getOpenBox().address);
+    await app.connectToAddress(getOpenDevice().address);
 
     expect(app.signIn.getState().failure?.error).toBeInstanceOf(NotPlayerError);
   });
 
   test('that did not answer connects on Retry', async () => {
     const app = openConnect();
-    getOpenBox().unplug();
-    await app.connectToAddress(getOpenBox().address);
+    getOpenDevice().unplug();
+    await app.connectToAddress(getOpenDevice().address);
     const { error, retry } = app.signIn.getState().failure!;
     expect(error).toBeInstanceOf(DeviceUnreachableError);
 
-    getOpenBox().plugIn();
+    getOpenDevice().plugIn();
     retry();
 
     await waitUntil(() => expect(app.getConnectedId()).toBe(BAR_TICKER.id));
@@ -156,7 +159,7 @@ describe('a lost session', () => {
     await app.connectToDevice(await app.waitForDevice(BAR_TICKER.id));
     const { client } = app.session.getState().connection!;
 
-    getOpenBox().unplug();
+    getOpenDevice().unplug();
     await Promise.allSettled([client.getStatus(), client.getStatus(), client.getStatus()]);
 
     expect(app.discovery.getState().entries.map(({ device }) => device.id)).not.toContain(BAR_TICKER.id);
@@ -166,7 +169,7 @@ describe('a lost session', () => {
   test('after a restart of a locked box opens the password prompt, once', async () => {
     const app = await openPasswordPrompt();
     await app.signIn.getState().submitPassword(LOBBY_WALL_PASSWORD);
-    getLockedBox().restart();
+    getLockedDevice().restart();
     await waitUntil(() => expect(app.session.getState().lastError).toBe('passwordRequired'));
 
     app.reopenConnect();
@@ -177,12 +180,12 @@ describe('a lost session', () => {
 
   test('whose address went to another box continues at the new address of the box', async () => {
     const app = openConnect();
-    const device = { ...(await app.waitForDevice(BAR_TICKER.id)), ...getLockedBox().address };
+    const device = { ...(await app.waitForDevice(BAR_TICKER.id)), ...getLockedDevice().address };
     app.session.setState({ state: 'error', lastError: 'wrongDevice', device });
 
     app.reopenConnect();
 
-    await waitUntil(() => expect(app.session.getState().connection?.device).toMatchObject(getOpenBox().address));
-    expect(listRequestLines(getLockedBox())).toEqual(['GET /device']);
+    await waitUntil(() => expect(app.session.getState().connection?.device).toMatchObject(getOpenDevice().address));
+    expect(listRequestLines(getLockedDevice())).toEqual(['GET /device']);
   });
 });

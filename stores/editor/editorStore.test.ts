@@ -213,12 +213,16 @@ describe('when the stored program changes', () => {
     expect(getClock(openEditor(workspace))).toMatchObject({ x: 1 });
   });
 
-  test('a deletion by this phone removes the draft, and a late edit makes no new one', async () => {
+  test('a deletion by this phone removes the draft', async () => {
     const { workspace, editor } = await connectAndOpenEditor();
     editClock(editor, { x: 1 });
     await workspace.programs.getState().deleteProgram(PROGRAM_ID);
     await waitUntil(() => expect(workspace.drafts.getState().draftsById.size).toBe(0));
+  });
 
+  test('an edit after a deletion by this phone makes no draft', async () => {
+    const { workspace, editor } = await connectAndOpenEditor();
+    await workspace.programs.getState().deleteProgram(PROGRAM_ID);
     editClock(editor, { x: 2 });
     expect(workspace.drafts.getState().draftsById.size).toBe(0);
   });

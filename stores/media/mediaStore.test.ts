@@ -10,14 +10,14 @@ const getNetwork = setUpFakeNetwork({ profiles: [SHOP_WINDOW] });
 const createStores = setUpAppStores();
 const getDevice = () => getNetwork().getDevice(SHOP_WINDOW.id);
 
-async function connect() {
+async function connectPhone() {
   const { connection } = await signIn(createStores(createNodeServices(getNetwork())), getDevice());
   const listIds = () => connection.media.getState().items?.map(({ id }) => id);
   return { ...connection, listIds };
 }
 
 async function connectAndLoad() {
-  const connection = await connect();
+  const connection = await connectPhone();
   await waitUntil(() => expect(connection.listIds()).toHaveLength(6));
   return connection;
 }
@@ -116,7 +116,7 @@ test('deleting an item of the playing list updates the playback status at once',
 
 test('a failed first load is recorded, and repeated until it succeeds', async () => {
   getDevice().replyWithCode(99, 'Storage is busy', { ...LIST_REQUEST, count: Infinity });
-  const { media, listIds } = await connect();
+  const { media, listIds } = await connectPhone();
   await waitUntil(() => expect(media.getState().loadError).toBeInstanceOf(Error));
 
   getDevice().clearFaults();

@@ -1,3 +1,4 @@
+import { DeviceUnreachableError } from '@/api/errors';
 import { SAMPLE_SLOTS } from '@/dev/sample-content/schedule';
 import { listProgramMediaIds } from '@/domain/program';
 import { setUpSchedule } from '@/tests/support/schedule';
@@ -16,7 +17,7 @@ async function connectAndReset() {
   const phone = await connectPhone();
   getDevice().factoryReset();
   await phone.connection.status.getState().refresh();
-  return { ...phone, restore: () => restorePrograms(phone.programs, phone.connection.media) };
+  return { ...phone, restoreDevice: () => restorePrograms(phone.programs, phone.connection.media) };
 }
 
 async function uploadImage(mediaId, name) {
@@ -28,9 +29,9 @@ async function uploadImage(mediaId, name) {
 }
 
 test('after a factory reset the programs and the whole week return, although their media is lost', async () => {
-  const { restore, getSchedule } = await connectAndReset();
+  const { restoreDevice, getSchedule } = await connectAndReset();
 
-  expect(await restore()).toEqual([]);
+  expect(await restoreDevice()).toEqual([]);
   await getSchedule().sendSchedule();
 
   expect(getDevice().listPrograms()).toHaveLength(4);
@@ -39,39 +40,39 @@ test('after a factory reset the programs and the whole week return, although the
 });
 
 test('the phone keeps its references to lost media', async () => {
-  const { restore, programs } = await connectAndReset();
+  const { restoreDevice, programs } = await connectAndReset();
 
-  await restore();
+  await restoreDevice();
 
   expect(getDeviceMediaIds('lunch-menu')).toEqual([]);
   expect(listProgramMediaIds(programs.getState().programsById.get('lunch-menu')!)).toEqual(['lunch']);
 });
 
 test('a second restore links media that was uploaded again under its name', async () => {
-  const { restore } = await connectAndReset();
-  await restore();
+  const { restoreDevice } = await connectAndReset();
+  await restoreDevice();
   await uploadImage('new-lunch', 'Lunch.png');
 
-  await restore();
+  await restoreDevice();
 
   expect(getDeviceMediaIds('lunch-menu')).toEqual(['new-lunch']);
 });
 
 test('a name that two uploads share is not linked', async () => {
-  const { restore } = await connectAndReset();
+  const { restoreDevice } = await connectAndReset();
   await uploadImage('first', 'Lunch.png');
   await uploadImage('second', 'Lunch.png');
 
-  await restore();
+  await restoreDevice();
 
   expect(getDeviceMediaIds('lunch-menu')).toEqual([]);
 });
 
 test('a restore that lost a reply can be repeated', async () => {
-  const { restore } = await connectAndReset();
+  const { restoreDevice } = await connectAndReset();
   getDevice().loseReply({ method: 'PUT', path: '/programs/lunch-menu' });
-  await expect(restore()).rejects.toThrow();
+  await expect(restoreDevice()).rejects.toThrow(DeviceUnreachableError);
 
-  expect(await restore()).toEqual([]);
+  expect(await restoreDevice()).toEqual([]);
   expect(getDevice().listPrograms()).toHaveLength(4);
 });

@@ -1,3 +1,4 @@
+import { DeviceUnreachableError } from '@/api/errors';
 import { REPLY_CODES } from '@/domain/replyCode';
 import { SAMPLE_SLOTS } from '@/dev/sample-content/schedule';
 import { StorageWriteError } from '@/storage/recordStorage';
@@ -17,7 +18,7 @@ async function connectWithEdit() {
 
 async function sendWithLostReply({ getSchedule }) {
   getDevice().loseReply(PUT_SCHEDULE);
-  await expect(getSchedule().sendSchedule()).rejects.toThrow();
+  await expect(getSchedule().sendSchedule()).rejects.toThrow(DeviceUnreachableError);
 }
 
 describe('sending', () => {

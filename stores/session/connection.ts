@@ -1,5 +1,6 @@
 import type { Device } from '@/domain/device';
 import type { DeviceStatus } from '@/domain/deviceStatus';
+import { getDeviceName } from '@/domain/network/deviceList';
 import type { Services } from '@/services/services';
 import { createMediaStore, type MediaStore } from '../media/mediaStore';
 import { createDeviceLink, type DeviceLink, type LossReason } from './deviceLink';
@@ -31,5 +32,5 @@ export function createConnection(options: ConnectionOptions): Connection {
   const status = createStatusStore(deviceLink, initialStatus);
   pollStatus(status, services.lifecycle, signal);
   const media = createMediaStore({ deviceLink, status, signal });
-  return { ...deviceLink, device, signal, status, media };
+  return { ...deviceLink, device: { ...device, name: getDeviceName(device) }, signal, status, media };
 }

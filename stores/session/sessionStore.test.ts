@@ -125,6 +125,15 @@ describe('device restart', () => {
   });
 });
 
+test('a device without a name is connected under its serial number', async () => {
+  const device = getNetwork().getDevice(SHOP_WINDOW_ID);
+  const unnamedDevice = { ...device, info: { ...device.info, name: ' ' } };
+
+  const { connection } = await signIn(createStores(createNodeServices(getNetwork())), unnamedDevice);
+
+  expect(connection.device.name).toBe(SHOP_WINDOW_ID);
+});
+
 test('switching device cancels the requests of the first', async () => {
   const { device, stores, connection } = await openSession();
   device.holdReplies({ path: '/playback' });

@@ -105,14 +105,20 @@ describe('files', () => {
     );
   });
 
-  test('only thumbnails stay in the cache after a batch, and nothing after the list is cleared', async () => {
+  test('only thumbnails stay in the cache after a batch', async () => {
     const { services, getQueue, pickFiles, waitForPhases } = await connectQueue();
     const { pathsByUri } = services.upload.files;
 
     await pickFiles(VIDEO, PHOTO, EMPTY);
     await waitForPhases('done', 'done', 'failed');
     expect([...pathsByUri.keys()]).toEqual(getQueue().uploads.flatMap(({ prepared }) => prepared?.thumbnailUri ?? []));
+  });
 
+  test('nothing stays in the cache after the list is cleared', async () => {
+    const { services, getQueue, pickFiles, waitForPhases } = await connectQueue();
+    const { pathsByUri } = services.upload.files;
+    await pickFiles(VIDEO, PHOTO, EMPTY);
+    await waitForPhases('done', 'done', 'failed');
     getQueue().removeUploads(() => true);
     expect(pathsByUri.size).toBe(0);
   });
