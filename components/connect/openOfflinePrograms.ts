@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import { getOfflineListPath } from '@/hooks/useProgramRoutes';
+
 export function openOfflinePrograms(deviceId: string): void {
-  router.navigate(`/offline/${encodeURIComponent(deviceId)}`);
+  router.navigate(getOfflineListPath(deviceId));
 }

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { isMediaLayer } from '@/domain/layer';
 import { MAX_PROGRAM_COUNT } from '@/domain/limits';
-import type { ProgramContent } from '@/domain/program';
+import { countVideoLayers, type ProgramContent } from '@/domain/program';
 import type { Firmware } from './firmware';
 import { findProgram, getMedia, getProgram } from './lookup';
 import { isOverrideActive, startOverride } from './onDemand';
@@ -18,7 +18,7 @@ export function assertPlayable({ state, profile }: Firmware, { layers }: Program
     const mismatchedId = layer.mediaIds.find((mediaId) => getMedia(state, mediaId).item.kind !== layer.type);
     if (mismatchedId) throw new ReplyError('unsupportedMedia', `media ${mismatchedId} is not of kind ${layer.type}`);
   }
-  const videoLayerCount = layers.filter(({ type }) => type === 'video').length;
+  const videoLayerCount = countVideoLayers({ layers });
   if (videoLayerCount > profile.maxVideoLayers) {
     const message = `video layer count ${videoLayerCount} exceeds maxVideoLayers ${profile.maxVideoLayers}`;
     throw new ReplyError('invalidRequest', message);

@@ -1,3 +1,4 @@
+import { clampNumber } from '@/domain/clampNumber';
 import type { RemoteKey } from '@/domain/deviceStatus';
 import type { Player } from './player';
 import type { DeviceState } from './state';
@@ -9,7 +10,7 @@ export type PressKey = (key: RemoteKey, commandId: string) => void;
 export function createRemote(state: DeviceState, player: Player): PressKey {
   const appliedCommandIds = new Set<string>();
   const changeVolume = (change: number): void => {
-    state.volume = Math.min(100, Math.max(0, state.volume + change));
+    state.volume = clampNumber(state.volume + change, 0, 100);
   };
   const actions: Record<RemoteKey, () => void> = {
     next: () => player.stepList(1),
