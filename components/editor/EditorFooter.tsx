@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { MAX_CHROME_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useOptionalConnection } from '@/context/ConnectionContext';
-import { useDeviceProgramActions } from '@/hooks/useDeviceProgramActions';
-import { useSaveEdits, type PlayProgram } from '@/hooks/useSaveEdits';
+import { useSaveEdits, type PlayProgram } from '@/hooks/editor/useSaveEdits';
+import { useDeviceProgramActions } from '@/hooks/programs/useDeviceProgramActions';
 import { PreviewButtons } from './PreviewButtons';
 
 function SaveButton({ onPlay }: { onPlay?: PlayProgram }): ReactNode {

@@ -8,9 +8,9 @@ import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { useEditorState, useEditorStore } from '@/context/EditorContext';
+import { useIsDraftUnwritten } from '@/hooks/editor/useIsDraftUnwritten';
 import { leaveScreen } from '@/hooks/leaveScreen';
-import { useIsDraftUnwritten } from '@/hooks/useIsDraftUnwritten';
-import { usePrograms } from '@/hooks/usePrograms';
+import { usePrograms } from '@/hooks/programs/usePrograms';
 import { EditorMenu } from './EditorMenu';
 
 export function EditorHeader({ isTyping }: { isTyping: boolean }): ReactNode {

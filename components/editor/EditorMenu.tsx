@@ -9,9 +9,9 @@ import { useOptionalConnection } from '@/context/ConnectionContext';
 import { useDialog } from '@/context/DialogContext';
 import { useEditorState } from '@/context/EditorContext';
 import { leaveScreen } from '@/hooks/leaveScreen';
+import { useDeleteProgram } from '@/hooks/programs/useDeleteProgram';
+import { usePrograms } from '@/hooks/programs/usePrograms';
 import { useAction } from '@/hooks/useAction';
-import { useDeleteProgram } from '@/hooks/useDeleteProgram';
-import { usePrograms } from '@/hooks/usePrograms';
 
 export function EditorMenu({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }): ReactNode {
   const { t } = useTranslation();

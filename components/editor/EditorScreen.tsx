@@ -6,7 +6,7 @@ import { ToastsBelowHeader } from '@/components/ui/ToastsBelowHeader';
 import { EditorContext } from '@/context/EditorContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { ProgramContent } from '@/domain/program';
-import { usePrograms } from '@/hooks/usePrograms';
+import { usePrograms } from '@/hooks/programs/usePrograms';
 import { createEditorStore } from '@/stores/editor/editorStore';
 import { EditorLayout } from './EditorLayout';
 import { EditorSkeleton, ProgramNotFound } from './EditorPlaceholders';

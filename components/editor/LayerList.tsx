@@ -10,8 +10,8 @@ import { SheetContent } from '@/components/ui/SheetContent';
 import { SortableList } from '@/components/ui/SortableList';
 import { Text } from '@/components/ui/Text';
 import type { Layer } from '@/domain/layer';
-import type { LayerActions } from '@/hooks/useLayerActions';
-import type { LayerInfo } from '@/hooks/useLayerInfo';
+import type { LayerActions } from '@/hooks/editor/useLayerActions';
+import type { LayerInfo } from '@/hooks/editor/useLayerInfo';
 
 const THUMBNAIL_SIZE = { width: 56, maxHeight: 40 };
 

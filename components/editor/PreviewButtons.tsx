@@ -9,10 +9,10 @@ import { useConnection } from '@/context/ConnectionContext';
 import { useEditorState, useEditorStore } from '@/context/EditorContext';
 import { toDesign } from '@/domain/editor/design';
 import { findSendProblem } from '@/domain/programs/sendChecks';
+import { useShowOnScreen } from '@/hooks/device/useShowOnScreen';
+import { useStatus } from '@/hooks/device/useStatus';
+import { useReportSendProblems } from '@/hooks/programs/useReportSendProblems';
 import { useAction } from '@/hooks/useAction';
-import { useReportSendProblems } from '@/hooks/useReportSendProblems';
-import { useShowOnScreen } from '@/hooks/useShowOnScreen';
-import { useStatus } from '@/hooks/useStatus';
 import { stopPlayback } from '@/stores/session/screenCommands';
 
 /** Preview; Stop while the screen shows these edits; Stop and Update while it shows earlier ones. */

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { MediaPickerSheet } from '@/components/media/MediaPickerSheet';
 import { useOptionalConnection } from '@/context/ConnectionContext';
 import type { LayerType, MediaLayer } from '@/domain/layer';
-import { useLayerActions } from '@/hooks/useLayerActions';
+import { useLayerActions } from '@/hooks/editor/useLayerActions';
 
 /** Adds a layer, after asking for its media if it takes any. Offline, a media layer starts empty. */
 export function useLayerAdder(): { startAdding: (type: LayerType) => void; mediaPicker: ReactNode } {

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Notice } from '@/components/ui/Notice';
 import { useConnection } from '@/context/ConnectionContext';
+import { useClockSync } from '@/hooks/device/useClockSync';
 import { useAction } from '@/hooks/useAction';
-import { useClockSync } from '@/hooks/useClockSync';
 import { ScreenOffNotice } from './ScreenOffNotice';
 
 /** What needs the operator's attention: the link first, since nothing else can be fixed without it. */

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
-import { useLevel } from '@/hooks/useLevel';
+import { useLevel } from '@/hooks/device/useLevel';
 import type { Level } from '@/stores/session/screenCommands';
 
 const LEVEL_ICONS = { brightness: Sun, volume: Volume2 };

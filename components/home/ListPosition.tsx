@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useRemoteKey } from '@/hooks/useRemoteKey';
+import { useRemoteKey } from '@/hooks/device/useRemoteKey';
 
 export function ListPosition({ index, itemCount }: { index: number; itemCount: number }): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useNextSlot } from '@/hooks/useNextSlot';
+import { useNextSlot } from '@/hooks/schedule/useNextSlot';
 
 export function NextSlotLine(): ReactNode {
   const { t } = useTranslation();

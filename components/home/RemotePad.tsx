@@ -11,7 +11,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { SheetContent } from '@/components/ui/SheetContent';
 import { MAX_CHROME_FONT_SCALE, Text } from '@/components/ui/Text';
-import { useRemoteKey } from '@/hooks/useRemoteKey';
+import { useRemoteKey } from '@/hooks/device/useRemoteKey';
 
 const DIRECTION_KEYS = [
   { key: 'up', icon: ChevronUp, positionClass: 'left-[78px] top-0 h-[76px] w-[90px]' },

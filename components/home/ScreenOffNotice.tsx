@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { useConnection } from '@/context/ConnectionContext';
 import { getDarkReason } from '@/domain/screenLight';
+import { useStatus } from '@/hooks/device/useStatus';
 import { useAction } from '@/hooks/useAction';
-import { useStatus } from '@/hooks/useStatus';
 import { turnScreenOn } from '@/stores/session/screenCommands';
 
 /** Renders nothing while the screen is lit. */

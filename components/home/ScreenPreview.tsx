@@ -9,9 +9,9 @@ import { FittedBox } from '@/components/ui/FittedBox';
 import { Icon } from '@/components/ui/Icon';
 import { colors } from '@/constants/theme';
 import { useConnection } from '@/context/ConnectionContext';
-import { useOnScreenProgram } from '@/hooks/useOnScreenProgram';
-import { useResolveMedia } from '@/hooks/useResolveMedia';
-import { useStatus } from '@/hooks/useStatus';
+import { useOnScreenProgram } from '@/hooks/device/useOnScreenProgram';
+import { useStatus } from '@/hooks/device/useStatus';
+import { useResolveMedia } from '@/hooks/media/useResolveMedia';
 
 const MAX_WINDOW_HEIGHT_FRACTION = 0.36;
 const LED_PITCH = 3;

@@ -8,7 +8,7 @@ import { HeaderButton } from '@/components/ui/HeaderButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { useConnection } from '@/context/ConnectionContext';
 import { useFormat } from '@/context/FormatContext';
-import { useStatus } from '@/hooks/useStatus';
+import { useStatus } from '@/hooks/device/useStatus';
 
 /** Below this width, at the default text size, a label on Upload would hide the free storage. */
 const MIN_LABELED_WIDTH = 375;

@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { UploadQueuePanel } from '@/components/uploads/UploadQueuePanel';
 import type { MediaItem } from '@/domain/media';
-import { useDeleteMedia } from '@/hooks/useDeleteMedia';
-import { useMediaSelection } from '@/hooks/useMediaSelection';
-import { useOnScreenMediaIds } from '@/hooks/useOnScreenMediaIds';
-import { usePickAndUpload } from '@/hooks/usePickAndUpload';
-import { useQuickPlay } from '@/hooks/usePlayMedia';
+import { useDeleteMedia } from '@/hooks/media/useDeleteMedia';
+import { useMediaSelection } from '@/hooks/media/useMediaSelection';
+import { useOnScreenMediaIds } from '@/hooks/media/useOnScreenMediaIds';
+import { useQuickPlay } from '@/hooks/media/usePlayMedia';
+import { usePickAndUpload } from '@/hooks/uploads/usePickAndUpload';
 import { MediaGrid } from './MediaGrid';
 import { MediaHeader } from './MediaHeader';
 import { MediaMenuSheet } from './MediaMenuSheet';

@@ -13,8 +13,8 @@ import { useOptionalConnection } from '@/context/ConnectionContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { MediaItem } from '@/domain/media';
 import { isActive } from '@/domain/upload/upload';
-import { useMediaSelection } from '@/hooks/useMediaSelection';
-import { usePickAndUpload } from '@/hooks/usePickAndUpload';
+import { useMediaSelection } from '@/hooks/media/useMediaSelection';
+import { usePickAndUpload } from '@/hooks/uploads/usePickAndUpload';
 import { MediaGrid } from './MediaGrid';
 import { MediaTile } from './MediaTile';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { MediaThumbnail } from '@/components/renderer/MediaThumbnail';
 import { Icon } from '@/components/ui/Icon';
 import type { MediaItem } from '@/domain/media';
-import { useResolveMedia } from '@/hooks/useResolveMedia';
+import { useResolveMedia } from '@/hooks/media/useResolveMedia';
 
 interface MediaPictureProps {
   item: MediaItem;

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 import { MAX_CHROME_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useConnection } from '@/context/ConnectionContext';
-import { useStatus } from '@/hooks/useStatus';
+import { useStatus } from '@/hooks/device/useStatus';
 import { MediaPicture } from './MediaPicture';
 
 /** Leads back to the list that is playing, and renders nothing when none is. `onEdit` receives its current item. */

@@ -12,10 +12,10 @@ import { Text } from '@/components/ui/Text';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { getCanvasSize, type StoredProgram } from '@/domain/programs/programRecord';
 import { createSearchMatcher } from '@/domain/textSearch';
-import { useDeviceName } from '@/hooks/useDeviceName';
-import { useDeviceProgramActions } from '@/hooks/useDeviceProgramActions';
-import { useProgramGroups } from '@/hooks/useProgramGroups';
-import { useStatus } from '@/hooks/useStatus';
+import { useStatus } from '@/hooks/device/useStatus';
+import { useDeviceName } from '@/hooks/programs/useDeviceName';
+import { useDeviceProgramActions } from '@/hooks/programs/useDeviceProgramActions';
+import { useProgramGroups } from '@/hooks/programs/useProgramGroups';
 import { ProgramThumbnail } from './ProgramThumbnail';
 
 function useOtherDevicePrograms(): StoredProgram[] {

@@ -9,10 +9,10 @@ import { Notice } from '@/components/ui/Notice';
 import { useAppStores } from '@/context/AppStoresContext';
 import { useFormat } from '@/context/FormatContext';
 import { listRescaleCandidates } from '@/domain/programs/rescale';
-import { useDeviceProgramActions } from '@/hooks/useDeviceProgramActions';
-import { usePrograms } from '@/hooks/usePrograms';
-import { useRescalePrograms } from '@/hooks/useRescalePrograms';
-import { useStatus } from '@/hooks/useStatus';
+import { useStatus } from '@/hooks/device/useStatus';
+import { useDeviceProgramActions } from '@/hooks/programs/useDeviceProgramActions';
+import { usePrograms } from '@/hooks/programs/usePrograms';
+import { useRescalePrograms } from '@/hooks/programs/useRescalePrograms';
 
 function RescaleNotice(): ReactNode {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import { usePrograms } from '@/hooks/usePrograms';
+import { usePrograms } from '@/hooks/programs/usePrograms';
 
 export function FetchProgress(): ReactNode {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
+import { usePrograms } from '@/hooks/programs/usePrograms';
+import { useReloadPrograms } from '@/hooks/programs/useReloadPrograms';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { usePrograms } from '@/hooks/usePrograms';
-import { useReloadPrograms } from '@/hooks/useReloadPrograms';
 
 /** Says what a list lacks: programs that failed to load, and stored records that this release cannot open. */
 export function LoadNotices(): ReactNode {

@@ -15,11 +15,11 @@ import {
 } from '@/domain/programs/newProgramForm';
 import { getUniqueName } from '@/domain/programs/programName';
 import type { TemplateId } from '@/domain/programs/templates';
+import { useProgramLimit } from '@/hooks/programs/useProgramLimit';
+import { useOpenEditor } from '@/hooks/programs/useProgramRoutes';
+import { usePrograms } from '@/hooks/programs/usePrograms';
+import { useTemplateDesigns } from '@/hooks/programs/useTemplateDesigns';
 import { useAction } from '@/hooks/useAction';
-import { useProgramLimit } from '@/hooks/useProgramLimit';
-import { useOpenEditor } from '@/hooks/useProgramRoutes';
-import { usePrograms } from '@/hooks/usePrograms';
-import { useTemplateDesigns } from '@/hooks/useTemplateDesigns';
 import { CanvasSizeFields } from './CanvasSizeFields';
 import { ProgramNameField } from './ProgramNameField';
 import { TemplatePicker } from './TemplatePicker';

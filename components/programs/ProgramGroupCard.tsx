@@ -11,9 +11,9 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { useDeviceName } from '@/hooks/useDeviceName';
-import type { ProgramGroup } from '@/hooks/useProgramGroups';
-import { getOfflineListPath } from '@/hooks/useProgramRoutes';
+import { useDeviceName } from '@/hooks/programs/useDeviceName';
+import type { ProgramGroup } from '@/hooks/programs/useProgramGroups';
+import { getOfflineListPath } from '@/hooks/programs/useProgramRoutes';
 import { ProgramThumbnail } from './ProgramThumbnail';
 
 const THUMBNAIL_GAP = 8;

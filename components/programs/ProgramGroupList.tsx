@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
-import { useProgramGroups } from '@/hooks/useProgramGroups';
+import { useProgramGroups } from '@/hooks/programs/useProgramGroups';
 import { ProgramGroupCard } from './ProgramGroupCard';
 import { ProgramListSkeleton } from './ProgramListSkeleton';
 

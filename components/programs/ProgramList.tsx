@@ -8,7 +8,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import type { DeviceFacts } from '@/domain/programs/programBadges';
 import type { StoredProgram } from '@/domain/programs/programRecord';
 import { createSearchMatcher } from '@/domain/textSearch';
-import { usePrograms } from '@/hooks/usePrograms';
+import { usePrograms } from '@/hooks/programs/usePrograms';
 import { FetchProgress } from './FetchProgress';
 import { LoadNotices } from './LoadNotices';
 import { ProgramListPlaceholder } from './ProgramListPlaceholder';

@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { useOptionalConnection } from '@/context/ConnectionContext';
-import { usePrograms } from '@/hooks/usePrograms';
-import { useReloadPrograms } from '@/hooks/useReloadPrograms';
+import { usePrograms } from '@/hooks/programs/usePrograms';
+import { useReloadPrograms } from '@/hooks/programs/useReloadPrograms';
 import { ProgramListSkeleton } from './ProgramListSkeleton';
 
 /** Stands in for a list without programs: it failed to load, is loading, or is empty. */

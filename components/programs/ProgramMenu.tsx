@@ -11,11 +11,11 @@ import { useToast } from '@/context/ToastContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { getUniqueName } from '@/domain/programs/programName';
 import type { StoredProgram } from '@/domain/programs/programRecord';
+import { useDeleteProgram } from '@/hooks/programs/useDeleteProgram';
+import { useProgramLimit } from '@/hooks/programs/useProgramLimit';
+import { useOpenEditor } from '@/hooks/programs/useProgramRoutes';
+import { useProgramSummary } from '@/hooks/programs/useProgramSummary';
 import { useAction } from '@/hooks/useAction';
-import { useDeleteProgram } from '@/hooks/useDeleteProgram';
-import { useProgramLimit } from '@/hooks/useProgramLimit';
-import { useOpenEditor } from '@/hooks/useProgramRoutes';
-import { useProgramSummary } from '@/hooks/useProgramSummary';
 import { RenameProgramSheet } from './RenameProgramSheet';
 
 /** A menu item whose row shows a spinner until `onPress` resolves. */

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { ProgramView, type DrawableProgram } from '@/components/renderer/ProgramView';
-import { useResolveMedia } from '@/hooks/useResolveMedia';
+import { useResolveMedia } from '@/hooks/media/useResolveMedia';
 import { View } from 'react-native';
 
 interface ProgramThumbnailProps {

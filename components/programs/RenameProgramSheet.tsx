@@ -9,8 +9,8 @@ import { SheetContent } from '@/components/ui/SheetContent';
 import { useOptionalConnection } from '@/context/ConnectionContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { programNameSchema } from '@/domain/program';
+import { useSendPrograms } from '@/hooks/programs/useSendPrograms';
 import { useAction } from '@/hooks/useAction';
-import { useSendPrograms } from '@/hooks/useSendPrograms';
 import { ProgramNameField } from './ProgramNameField';
 
 const formSchema = z.object({ name: programNameSchema });

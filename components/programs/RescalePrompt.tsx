@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useConnection } from '@/context/ConnectionContext';
 import { listRescaleCandidates } from '@/domain/programs/rescale';
-import { usePrograms } from '@/hooks/usePrograms';
-import { useRescalePrograms } from '@/hooks/useRescalePrograms';
+import { usePrograms } from '@/hooks/programs/usePrograms';
+import { useRescalePrograms } from '@/hooks/programs/useRescalePrograms';
 import type { ProgramsState } from '@/stores/programs/programsState';
 
 function isOfferDue({ programs, isReconciled, deviceSummary }: ProgramsState): boolean {

@@ -7,7 +7,7 @@ import type { SlotDraft } from '@/domain/schedule/slotDraft';
 import { listDaySlots } from '@/domain/schedule/weekLayout';
 import type { ScheduleSlot } from '@/domain/slot';
 import { MINUTES_PER_DAY } from '@/domain/timeOfDay';
-import { useSlotText } from '@/hooks/useSlotText';
+import { useSlotText } from '@/hooks/schedule/useSlotText';
 import { DraftBlock } from './DraftBlock';
 import { getBlockFrame } from './gridGeometry';
 import { NowLine } from './NowLine';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useFormat } from '@/context/FormatContext';
 import type { DayRow } from '@/domain/schedule/dayRows';
 import { toTimeOfDay } from '@/domain/timeOfDay';
-import { useSlotText } from '@/hooks/useSlotText';
+import { useSlotText } from '@/hooks/schedule/useSlotText';
 import { Icon } from '../ui/Icon';
 import { MAX_CHROME_FONT_SCALE, Text } from '../ui/Text';
 import { BLOCK_FILL_ALPHA } from './gridGeometry';

@@ -9,7 +9,7 @@ import { colors, MAX_CONTENT_WIDTH } from '@/constants/theme';
 import { layOutDayRows, type DayRow } from '@/domain/schedule/dayRows';
 import { listDaySlots } from '@/domain/schedule/weekLayout';
 import type { ScheduleSlot } from '@/domain/slot';
-import { useSlotText } from '@/hooks/useSlotText';
+import { useSlotText } from '@/hooks/schedule/useSlotText';
 import { MenuSheet } from '../ui/MenuSheet';
 import { DayRowView, TIMELINE_HOUR_HEIGHT } from './DayRowView';
 import type { GetProgramLabel } from './useProgramLabels';

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { listOffRanges } from '@/domain/offHours';
-import { useSlotText } from '@/hooks/useSlotText';
-import { useStatus } from '@/hooks/useStatus';
+import { useStatus } from '@/hooks/device/useStatus';
+import { useSlotText } from '@/hooks/schedule/useSlotText';
 import { Text } from '../ui/Text';
 import { getBlockFrame, GUTTER_WIDTH } from './gridGeometry';
 

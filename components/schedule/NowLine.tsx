@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useDeviceWeekTime } from '@/hooks/useDeviceWeekTime';
+import { useDeviceWeekTime } from '@/hooks/device/useDeviceWeekTime';
 
 interface NowLineProps {
   day: number;

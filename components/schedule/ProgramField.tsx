@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { usePrograms } from '@/hooks/usePrograms';
+import { usePrograms } from '@/hooks/programs/usePrograms';
 import { ProgramThumbnail } from '../programs/ProgramThumbnail';
 import { Icon } from '../ui/Icon';
 import { Sheet } from '../ui/Sheet';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Program } from '@/domain/program';
 import { createSearchMatcher } from '@/domain/textSearch';
-import { usePrograms } from '@/hooks/usePrograms';
+import { usePrograms } from '@/hooks/programs/usePrograms';
 import { ProgramThumbnail } from '../programs/ProgramThumbnail';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';

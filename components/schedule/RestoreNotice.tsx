@@ -2,7 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/context/FormatContext';
-import { useRestoreDevice } from '@/hooks/useRestoreDevice';
+import { useRestoreDevice } from '@/hooks/schedule/useRestoreDevice';
 import { Notice } from '../ui/Notice';
 
 /** Offers to restore the device after a factory reset, until its media is back too. Otherwise it renders nothing. */

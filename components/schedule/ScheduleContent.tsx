@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { usePrograms } from '@/hooks/usePrograms';
-import { useSchedule } from '@/hooks/useSchedule';
+import { usePrograms } from '@/hooks/programs/usePrograms';
+import { useSchedule } from '@/hooks/schedule/useSchedule';
 import { ScheduleHeader } from './ScheduleHeader';
 import { NoProgramsState, ScheduleLoadError, ScheduleSkeleton } from './SchedulePlaceholder';
 import { WeekPlanner } from './WeekPlanner';

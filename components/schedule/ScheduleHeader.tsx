@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { HeaderButton } from '@/components/ui/HeaderButton';
 import { useFormat } from '@/context/FormatContext';
 import { toTimeOfDay } from '@/domain/timeOfDay';
-import { useDeviceWeekTime } from '@/hooks/useDeviceWeekTime';
+import { useDeviceWeekTime } from '@/hooks/device/useDeviceWeekTime';
 import { DeviceHeader } from '../ui/DeviceHeader';
 
 /** `onAddSlot` receives the device's weekday. Without it, the header has no button. */

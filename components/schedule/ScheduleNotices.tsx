@@ -3,10 +3,10 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { findSlotsInOffHours } from '@/domain/offHours';
+import { useStatus } from '@/hooks/device/useStatus';
+import { useSchedule } from '@/hooks/schedule/useSchedule';
+import { useSlotText } from '@/hooks/schedule/useSlotText';
 import { useAction } from '@/hooks/useAction';
-import { useSchedule } from '@/hooks/useSchedule';
-import { useSlotText } from '@/hooks/useSlotText';
-import { useStatus } from '@/hooks/useStatus';
 import { Notice } from '../ui/Notice';
 import { RestoreNotice } from './RestoreNotice';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useFormat } from '@/context/FormatContext';
 import type { SlotDraft } from '@/domain/schedule/slotDraft';
-import { useSlotForm, type SlotFormRequest } from '@/hooks/useSlotForm';
+import { useSlotForm, type SlotFormRequest } from '@/hooks/schedule/useSlotForm';
 import { Button } from '../ui/Button';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SheetContent } from '../ui/SheetContent';

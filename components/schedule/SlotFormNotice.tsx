@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { MAX_SLOT_COUNT } from '@/domain/limits';
 import type { SlotDraft } from '@/domain/schedule/slotDraft';
 import type { SlotFormValues } from '@/domain/schedule/slotForm';
-import { usePrograms } from '@/hooks/usePrograms';
-import { useSlotText } from '@/hooks/useSlotText';
+import { usePrograms } from '@/hooks/programs/usePrograms';
+import { useSlotText } from '@/hooks/schedule/useSlotText';
 import { Notice } from '../ui/Notice';
 
 interface SlotFormNoticeProps {

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { useFormat } from '@/context/FormatContext';
 import { WEEK_DAYS } from '@/domain/schedule/weekLayout';
 import type { ScheduleSlot } from '@/domain/slot';
-import { useDeviceWeekTime } from '@/hooks/useDeviceWeekTime';
+import { useDeviceWeekTime } from '@/hooks/device/useDeviceWeekTime';
 import { IconButton } from '../ui/IconButton';
 import { MAX_CHROME_FONT_SCALE, Text } from '../ui/Text';
 import { GUTTER_WIDTH } from './gridGeometry';

@@ -4,7 +4,7 @@ import { PROGRAM_COLORS } from '@/constants/programColors';
 import { colors } from '@/constants/theme';
 import { listSlotProgramIds } from '@/domain/schedule/weekEdits';
 import type { ScheduleSlot } from '@/domain/slot';
-import { usePrograms } from '@/hooks/usePrograms';
+import { usePrograms } from '@/hooks/programs/usePrograms';
 
 export type GetProgramLabel = (programId: string) => { name: string; color: string };
 

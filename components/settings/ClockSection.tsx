@@ -11,8 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/context/FormatContext';
 import { useToast } from '@/context/ToastContext';
 import { MINUTES_PER_DAY } from '@/domain/timeOfDay';
+import { useClockSync } from '@/hooks/device/useClockSync';
 import { useAction } from '@/hooks/useAction';
-import { useClockSync } from '@/hooks/useClockSync';
 
 export function ClockSection(): ReactNode {
   const { t } = useTranslation();

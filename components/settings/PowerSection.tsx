@@ -8,8 +8,8 @@ import { Section } from '@/components/ui/Section';
 import { Switch } from '@/components/ui/Switch';
 import { useConnection } from '@/context/ConnectionContext';
 import { useFormat } from '@/context/FormatContext';
+import { useStatus } from '@/hooks/device/useStatus';
 import { useAction } from '@/hooks/useAction';
-import { useStatus } from '@/hooks/useStatus';
 import { setScreenPower } from '@/stores/session/screenCommands';
 import { PowerTimerForm } from './PowerTimerForm';
 

@@ -10,10 +10,10 @@ import { TimeField } from '@/components/ui/TimeField';
 import { useConnection } from '@/context/ConnectionContext';
 import { useToast } from '@/context/ToastContext';
 import { powerTimerSchema, type PowerTimer } from '@/domain/power';
+import { useClockSync } from '@/hooks/device/useClockSync';
+import { useStatus } from '@/hooks/device/useStatus';
 import { playSuccessHaptic } from '@/hooks/haptics';
 import { useAction } from '@/hooks/useAction';
-import { useClockSync } from '@/hooks/useClockSync';
-import { useStatus } from '@/hooks/useStatus';
 import { setPowerTimer } from '@/stores/session/screenCommands';
 import { PowerTimerNotices } from './PowerTimerNotices';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { useFormat } from '@/context/FormatContext';
 import { findSlotsInOffHours } from '@/domain/offHours';
-import { usePrograms } from '@/hooks/usePrograms';
-import { useSchedule } from '@/hooks/useSchedule';
+import { usePrograms } from '@/hooks/programs/usePrograms';
+import { useSchedule } from '@/hooks/schedule/useSchedule';
 
 /** The consequences of a timer: an overnight run, and slots that fall in the off hours. */
 export function PowerTimerNotices({ onTime, offTime }: { onTime: string; offTime: string }): ReactNode {

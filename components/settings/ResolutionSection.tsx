@@ -16,9 +16,9 @@ import { useToast } from '@/context/ToastContext';
 import { findResolutionViolation, type Resolution } from '@/domain/resolution';
 import { createResolutionFormSchema } from '@/domain/resolutionForm';
 import { parsePixelCount } from '@/domain/typedValues';
+import { useStatus } from '@/hooks/device/useStatus';
 import { playSuccessHaptic } from '@/hooks/haptics';
 import { useAction } from '@/hooks/useAction';
-import { useStatus } from '@/hooks/useStatus';
 import { applyResolution } from '@/stores/session/screenCommands';
 
 export function ResolutionSection(): ReactNode {

@@ -10,9 +10,9 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useConnection } from '@/context/ConnectionContext';
 import { TEST_PATTERNS, type TestPattern } from '@/domain/deviceStatus';
+import { useShowOnScreen } from '@/hooks/device/useShowOnScreen';
+import { useStatus } from '@/hooks/device/useStatus';
 import { useAction } from '@/hooks/useAction';
-import { useShowOnScreen } from '@/hooks/useShowOnScreen';
-import { useStatus } from '@/hooks/useStatus';
 import { stopPlayback } from '@/stores/session/screenCommands';
 
 const SWATCH_RESOLUTION = { width: 64, height: 64 };

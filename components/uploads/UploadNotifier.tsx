@@ -6,8 +6,8 @@ import { useToast, type ToastRequest } from '@/context/ToastContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { Upload } from '@/domain/upload/upload';
 import { summarizeQueue } from '@/domain/upload/uploadQueue';
-import { useQuickPlay } from '@/hooks/usePlayMedia';
-import { useUploadErrorMessage } from '@/hooks/useUploadErrorMessage';
+import { useQuickPlay } from '@/hooks/media/usePlayMedia';
+import { useUploadErrorMessage } from '@/hooks/uploads/useUploadErrorMessage';
 import { watchOutcomes } from '@/stores/uploads/watchOutcomes';
 import { UploadQueueSheet } from './UploadQueueSheet';
 

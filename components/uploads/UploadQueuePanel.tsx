@@ -5,7 +5,7 @@ import { Card, Divider } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Spinner } from '@/components/ui/Spinner';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useQueueSummary } from '@/hooks/useUploadQueue';
+import { useQueueSummary } from '@/hooks/uploads/useUploadQueue';
 import { QueueSummaryBar } from './QueueSummaryBar';
 import { UploadQueueSheet } from './UploadQueueSheet';
 import { UploadRow } from './UploadRow';

@@ -8,7 +8,7 @@ import { SheetContent } from '@/components/ui/SheetContent';
 import { useDialog } from '@/context/DialogContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { isActive } from '@/domain/upload/upload';
-import { useQueueSummary, useUploadIds } from '@/hooks/useUploadQueue';
+import { useQueueSummary, useUploadIds } from '@/hooks/uploads/useUploadQueue';
 import { describeQueue } from './statusText';
 import { UploadRow } from './UploadRow';
 

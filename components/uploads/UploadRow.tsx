@@ -13,8 +13,8 @@ import { useFormat } from '@/context/FormatContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { isRetryable } from '@/domain/upload/refusal';
 import { isActive, isTransferring, type UploadPhase } from '@/domain/upload/upload';
-import { useUploadErrorMessage } from '@/hooks/useUploadErrorMessage';
-import { useUpload } from '@/hooks/useUploadQueue';
+import { useUploadErrorMessage } from '@/hooks/uploads/useUploadErrorMessage';
+import { useUpload } from '@/hooks/uploads/useUploadQueue';
 import { describeUpload } from './statusText';
 import { UploadThumbnail } from './UploadThumbnail';
 

@@ -6,7 +6,7 @@ import { NewProgramButton } from '@/components/programs/NewProgramButton';
 import { NewProgramSheet } from '@/components/programs/NewProgramSheet';
 import { DeviceHeader } from '@/components/ui/DeviceHeader';
 import { Screen } from '@/components/ui/Screen';
-import { useStatus } from '@/hooks/useStatus';
+import { useStatus } from '@/hooks/device/useStatus';
 
 export default function ProgramsRoute(): ReactNode {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, type DerivedValue, type SharedValue } from 
 import { useOptionalConnection } from '@/context/ConnectionContext';
 import { useEditorState } from '@/context/EditorContext';
 import type { Projection } from '@/domain/editor/viewport';
-import { useResolveMedia } from '@/hooks/useResolveMedia';
+import { useResolveMedia } from '@/hooks/media/useResolveMedia';
 import { CanvasLayer } from './CanvasLayer';
 import type { LiveDrag } from './useCanvasGestures';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import type { MediaLayer } from '@/domain/layer';
-import { useMediaCatalog } from '@/hooks/useMediaCatalog';
+import { useMediaCatalog } from '@/hooks/editor/useMediaCatalog';
 import { LAYER_ICONS } from '../layerIcons';
 
 /** In points. A smaller layer shows only the icon. */

@@ -9,7 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { colors } from '@/constants/theme';
 import type { LayerOf } from '@/domain/layer';
-import { useLayerEditor } from '@/hooks/useLayerEditor';
+import { useLayerEditor } from '@/hooks/editor/useLayerEditor';
 import { ColorPickerForm } from './ColorPickerForm';
 
 const LIGHT_SWATCHES = {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AnalogClock } from '@/components/renderer/AnalogClock';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { CLOCK_FACES, type LayerOf } from '@/domain/layer';
-import { useLayerEditor } from '@/hooks/useLayerEditor';
+import { useLayerEditor } from '@/hooks/editor/useLayerEditor';
 import { ChoiceGrid } from '../fields/ChoiceGrid';
 import { ColorField } from '../fields/ColorField';
 import { FontField } from '../fields/FontField';

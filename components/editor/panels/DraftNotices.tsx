@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { useEditorState } from '@/context/EditorContext';
-import { useIsDraftUnwritten } from '@/hooks/useIsDraftUnwritten';
+import { useIsDraftUnwritten } from '@/hooks/editor/useIsDraftUnwritten';
 
 /** Warns when the edits are at risk. */
 export function DraftNotices(): ReactNode {

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { Layer } from '@/domain/layer';
-import { useLayerActions } from '@/hooks/useLayerActions';
+import { useLayerActions } from '@/hooks/editor/useLayerActions';
 import { ClockPanel } from './ClockPanel';
 import { MediaPanel } from './MediaPanel';
 import { MotionPanel } from './MotionPanel';

@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SortableList } from '@/components/ui/SortableList';
 import { Text } from '@/components/ui/Text';
 import type { MediaLayer } from '@/domain/layer';
-import { useMediaCatalog } from '@/hooks/useMediaCatalog';
+import { useMediaCatalog } from '@/hooks/editor/useMediaCatalog';
 import { LAYER_ICONS } from '../layerIcons';
 
 interface MediaItemListProps {

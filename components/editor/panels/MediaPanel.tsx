@@ -14,8 +14,8 @@ import { Section } from '@/components/ui/Section';
 import { useOptionalConnection } from '@/context/ConnectionContext';
 import type { MediaLayer } from '@/domain/layer';
 import { scaleModeSchema } from '@/domain/playRequest';
-import { useLayerEditor } from '@/hooks/useLayerEditor';
-import { useMediaCatalog } from '@/hooks/useMediaCatalog';
+import { useLayerEditor } from '@/hooks/editor/useLayerEditor';
+import { useMediaCatalog } from '@/hooks/editor/useMediaCatalog';
 import { MediaItemList } from './MediaItemList';
 
 const SCALE_PICTURE_SIZE = { width: 116, maxHeight: 64 };

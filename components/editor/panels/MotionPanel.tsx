@@ -16,7 +16,7 @@ import { Section } from '@/components/ui/Section';
 import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
 import { MAX_SCROLL_SPEED, MIN_SCROLL_SPEED, SCROLL_PATHS, type LayerOf, type ScrollPath } from '@/domain/layer';
-import { useLayerEditor } from '@/hooks/useLayerEditor';
+import { useLayerEditor } from '@/hooks/editor/useLayerEditor';
 import { ChoiceGrid } from '../fields/ChoiceGrid';
 import { ReducedTextNotice } from './ReducedTextNotice';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useEditorState } from '@/context/EditorContext';
-import { useLayerActions } from '@/hooks/useLayerActions';
+import { useLayerActions } from '@/hooks/editor/useLayerActions';
 import { LayerTypeList } from '../LayerTypeList';
 import { useLayerAdder } from '../useLayerAdder';
 

@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { findFittingFontSize } from '@/domain/editor/fitText';
 import type { LayerOf } from '@/domain/layer';
 import type { MeasureSpan } from '@/domain/text/spans';
-import { useLayerEditor } from '@/hooks/useLayerEditor';
+import { useLayerEditor } from '@/hooks/editor/useLayerEditor';
 
 /** Warns that a text layer overflows, and offers the size that fits. The canvas has measured its glyphs. */
 export function OverflowNotice({ layer }: { layer: LayerOf<'text'> }): ReactNode {

@@ -19,7 +19,7 @@ import { Section } from '@/components/ui/Section';
 import { useEditorState } from '@/context/EditorContext';
 import { ALIGNMENTS, getAlignedPosition, MIN_LAYER_SIZE_PX, type Alignment } from '@/domain/editor/frame';
 import type { Frame, Layer } from '@/domain/layer';
-import { useLayerEditor } from '@/hooks/useLayerEditor';
+import { useLayerEditor } from '@/hooks/editor/useLayerEditor';
 import { PixelField } from '../fields/PixelField';
 
 const ALIGNMENT_ICONS: Record<Alignment, IconSource> = {

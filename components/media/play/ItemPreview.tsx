@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/context/FormatContext';
 import type { MediaItem } from '@/domain/media';
 import type { ScaleMode } from '@/domain/playRequest';
-import { useResolveMedia } from '@/hooks/useResolveMedia';
+import { useResolveMedia } from '@/hooks/media/useResolveMedia';
 import { OutputFrame } from './OutputFrame';
 
 const MAX_WINDOW_HEIGHT_FRACTION = 0.22;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStatus } from '@/hooks/useStatus';
+import { useStatus } from '@/hooks/device/useStatus';
 
 interface OutputFrameProps {
   maxHeight: number;

@@ -6,8 +6,8 @@ import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import type { MediaItem } from '@/domain/media';
 import { findScaleExample } from '@/domain/playDraft';
 import { scaleModeSchema, type ScaleMode } from '@/domain/playRequest';
-import { useResolveMedia } from '@/hooks/useResolveMedia';
-import { useStatus } from '@/hooks/useStatus';
+import { useStatus } from '@/hooks/device/useStatus';
+import { useResolveMedia } from '@/hooks/media/useResolveMedia';
 import { OutputFrame } from './OutputFrame';
 
 const MAX_PICTURE_HEIGHT = 84;

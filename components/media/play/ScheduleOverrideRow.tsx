@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
-import { useNextSlot } from '@/hooks/useNextSlot';
+import { useNextSlot } from '@/hooks/schedule/useNextSlot';
 
 interface ScheduleOverrideRowProps {
   overridesSchedule: boolean;

@@ -1,7 +1,7 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { OfflineWorkspace } from '@/components/programs/OfflineWorkspace';
-import { toDeviceId } from '@/hooks/useProgramRoutes';
+import { toDeviceId } from '@/hooks/programs/useProgramRoutes';
 
 export default function OfflineDeviceLayout(): ReactNode {
   const { deviceKey } = useLocalSearchParams<{ deviceKey: string }>();

@@ -7,8 +7,8 @@ import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { leaveScreen } from '@/hooks/leaveScreen';
-import { useDeviceName } from '@/hooks/useDeviceName';
-import { usePrograms } from '@/hooks/usePrograms';
+import { useDeviceName } from '@/hooks/programs/useDeviceName';
+import { usePrograms } from '@/hooks/programs/usePrograms';
 
 export default function OfflineProgramsRoute(): ReactNode {
   const { t } = useTranslation();

@@ -8,9 +8,9 @@ import { useToast } from '@/context/ToastContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { Layer } from '@/domain/layer';
 import { getOnScreenProgramId } from '@/domain/programs/onScreen';
-import { playSuccessHaptic } from './haptics';
-import { useAction } from './useAction';
-import { useSendPrograms } from './useSendPrograms';
+import { playSuccessHaptic } from '../haptics';
+import { useSendPrograms } from '../programs/useSendPrograms';
+import { useAction } from '../useAction';
 
 export type PlayProgram = (program: { id: string; name: string }) => void;
 

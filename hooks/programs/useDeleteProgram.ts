@@ -5,7 +5,7 @@ import { useToast } from '@/context/ToastContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { getOnScreenProgramId } from '@/domain/programs/onScreen';
 import type { StoredProgram } from '@/domain/programs/programRecord';
-import { useSlotText } from './useSlotText';
+import { useSlotText } from '../schedule/useSlotText';
 
 const MAX_LISTED_SLOT_COUNT = 6;
 

@@ -3,8 +3,8 @@ import { useConnection } from '@/context/ConnectionContext';
 import { useServices } from '@/context/ServicesContext';
 import type { RemoteKey } from '@/domain/deviceStatus';
 import { isKeyRepeat, type KeyPress } from '@/domain/remoteKey';
-import { playTickHaptic } from './haptics';
-import { useAction } from './useAction';
+import { playTickHaptic } from '../haptics';
+import { useAction } from '../useAction';
 
 /** Returns a function that sends a remote key at once, unless it repeats the previous key too quickly. */
 export function useRemoteKey(): (key: RemoteKey) => void {

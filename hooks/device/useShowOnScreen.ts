@@ -5,9 +5,9 @@ import { useToast, type ToastRequest } from '@/context/ToastContext';
 import type { DeviceStatus } from '@/domain/deviceStatus';
 import { getDarkReason } from '@/domain/screenLight';
 import { stopPlayback, turnScreenOn } from '@/stores/session/screenCommands';
-import { playSuccessHaptic } from './haptics';
-import { useAction } from './useAction';
-import { useNextSlot } from './useNextSlot';
+import { playSuccessHaptic } from '../haptics';
+import { useNextSlot } from '../schedule/useNextSlot';
+import { useAction } from '../useAction';
 
 type PlayCommand = (client: DeviceClient, overridesSchedule: boolean) => Promise<DeviceStatus>;
 

@@ -12,13 +12,13 @@ import {
   restorePrograms,
   type MediaIndex,
 } from '@/stores/schedule/restorePrograms';
-import { playSuccessHaptic } from './haptics';
-import { useAction } from './useAction';
-import { useClockSync } from './useClockSync';
+import { useClockSync } from '../device/useClockSync';
+import { playSuccessHaptic } from '../haptics';
+import { usePrograms } from '../programs/usePrograms';
+import { useSendPrograms } from '../programs/useSendPrograms';
+import { useAction } from '../useAction';
 import { useDeliverWeek } from './useDeliverWeek';
-import { usePrograms } from './usePrograms';
 import { useSchedule } from './useSchedule';
-import { useSendPrograms } from './useSendPrograms';
 
 interface DeviceRestore {
   /** A factory reset removed programs or the week that this phone still has. */

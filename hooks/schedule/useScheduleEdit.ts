@@ -4,7 +4,7 @@ import { useToast } from '@/context/ToastContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { MAX_SLOT_COUNT } from '@/domain/limits';
 import { InvalidWeekError, type WeekChange } from '@/domain/schedule/weekEdits';
-import { useAction } from './useAction';
+import { useAction } from '../useAction';
 
 interface ScheduleEdit {
   /** Runs `edit` and never rejects. With `undoTitle`, a toast of that title then offers Undo. */

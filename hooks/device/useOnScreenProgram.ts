@@ -1,5 +1,5 @@
 import type { ProgramContent } from '@/domain/program';
-import { usePrograms } from './usePrograms';
+import { usePrograms } from '../programs/usePrograms';
 import { useStatus } from './useStatus';
 
 /** The stored program that the device plays, as the device has it: without the phone's unsent edits. */

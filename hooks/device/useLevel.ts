@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useConnection } from '@/context/ConnectionContext';
 import { createLatestValueSender } from '@/stores/session/latestValueSender';
 import { setLevel, type Level } from '@/stores/session/screenCommands';
-import { useAction } from './useAction';
+import { useAction } from '../useAction';
 import { useStatus } from './useStatus';
 
 /** The device's volume or brightness. A requested value shows at once, and rolls back if it cannot be sent. */

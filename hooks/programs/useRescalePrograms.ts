@@ -7,8 +7,8 @@ import { useWorkspace } from '@/context/WorkspaceContext';
 import { listRescaleCandidates } from '@/domain/programs/rescale';
 import type { Resolution } from '@/domain/resolution';
 import { createRescaleBatch } from '@/stores/programs/rescaleBatch';
-import { playSuccessHaptic } from './haptics';
-import { useAction } from './useAction';
+import { playSuccessHaptic } from '../haptics';
+import { useAction } from '../useAction';
 import { useSendPrograms } from './useSendPrograms';
 
 interface RescalePrograms {

@@ -6,11 +6,11 @@ import { useFormat } from '@/context/FormatContext';
 import { useToast } from '@/context/ToastContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { hasTimeBetweenSlots } from '@/domain/schedule/weekLayout';
-import { playSuccessHaptic } from './haptics';
-import { useAction } from './useAction';
-import { useClockSync } from './useClockSync';
+import { useClockSync } from '../device/useClockSync';
+import { playSuccessHaptic } from '../haptics';
+import { useAction } from '../useAction';
+import { useErrorMessage } from '../useErrorMessage';
 import { useDeliverWeek } from './useDeliverWeek';
-import { useErrorMessage } from './useErrorMessage';
 
 /** "Send to device": the warnings before it, the send, and the report of how far it got. */
 export function useSendSchedule(): { sendSchedule: () => void; isBusy: boolean } {

@@ -1,7 +1,7 @@
 import { useOptionalConnection } from '@/context/ConnectionContext';
 import type { MediaItem } from '@/domain/media';
-import { usePrograms } from './usePrograms';
-import { useResolveMedia } from './useResolveMedia';
+import { useResolveMedia } from '../media/useResolveMedia';
+import { usePrograms } from '../programs/usePrograms';
 
 interface MediaCatalog {
   getItem: (mediaId: string) => MediaItem | undefined;

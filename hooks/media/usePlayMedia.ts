@@ -4,8 +4,8 @@ import { useConnection } from '@/context/ConnectionContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { MediaItem } from '@/domain/media';
 import type { PlaySettings } from '@/domain/playDraft';
-import { useAction } from './useAction';
-import { useShowOnScreen } from './useShowOnScreen';
+import { useShowOnScreen } from '../device/useShowOnScreen';
+import { useAction } from '../useAction';
 
 /** Returns a function that sends `items` to the screen in one request, and rejects if that fails. */
 export function useSendMedia(): (items: MediaItem[], settings: PlaySettings) => Promise<void> {

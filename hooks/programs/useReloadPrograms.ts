@@ -1,6 +1,6 @@
 import { useOptionalConnection } from '@/context/ConnectionContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useAction } from './useAction';
+import { useAction } from '../useAction';
 
 /** Reads the programs again: from the connected device, or offline from the phone. */
 export function useReloadPrograms(): { reload: () => Promise<void>; isReloading: boolean } {

@@ -1,6 +1,6 @@
 import { listOnScreenMediaIds } from '@/domain/mediaUsage';
-import { useOnScreenProgram } from './useOnScreenProgram';
-import { useStatus } from './useStatus';
+import { useOnScreenProgram } from '../device/useOnScreenProgram';
+import { useStatus } from '../device/useStatus';
 
 /** The media that the screen shows now, alone or inside a program. Empty while the screen is off. */
 export function useOnScreenMediaIds(): string[] {

@@ -4,8 +4,8 @@ import { useDialog } from '@/context/DialogContext';
 import { useFormat } from '@/context/FormatContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { ScheduleSlot } from '@/domain/slot';
+import { useSendPrograms } from '../programs/useSendPrograms';
 import { useScheduleEdit } from './useScheduleEdit';
-import { useSendPrograms } from './useSendPrograms';
 
 /** Told the ids of the programs that are about to be sent ahead of the week. */
 type OnSendPrograms = (programIds: string[]) => void;

@@ -6,11 +6,11 @@ import { useToast } from '@/context/ToastContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { StoredProgram } from '@/domain/programs/programRecord';
 import { copyProgram, moveProgram } from '@/stores/programs/transferPrograms';
-import { playSuccessHaptic } from './haptics';
-import { useAction } from './useAction';
+import { useShowOnScreen } from '../device/useShowOnScreen';
+import { playSuccessHaptic } from '../haptics';
+import { useAction } from '../useAction';
 import { useProgramLimit } from './useProgramLimit';
 import { useSendPrograms } from './useSendPrograms';
-import { useShowOnScreen } from './useShowOnScreen';
 
 /** What the operator does with programs on the connected device. Each reports its own result. */
 interface DeviceProgramActions {

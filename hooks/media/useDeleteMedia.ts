@@ -8,7 +8,7 @@ import { useToast } from '@/context/ToastContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { MediaItem } from '@/domain/media';
 import { planMediaDeletion, type DeletionPlan } from '@/domain/mediaUsage';
-import { useAction } from './useAction';
+import { useAction } from '../useAction';
 
 interface DeleteMedia {
   /** Asks, then deletes those of `items` that no program uses. */

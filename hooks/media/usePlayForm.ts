@@ -5,7 +5,7 @@ import { useWorkspace } from '@/context/WorkspaceContext';
 import type { MediaItem } from '@/domain/media';
 import { findMediaItems } from '@/domain/mediaQuery';
 import { createPlayDraft, type PlayOptions, type PlaySettings } from '@/domain/playDraft';
-import { useAction } from './useAction';
+import { useAction } from '../useAction';
 import { useMediaSelection, type MediaSelection } from './useMediaSelection';
 
 interface PlayForm {

@@ -3,8 +3,8 @@ import { useFormat } from '@/context/FormatContext';
 import type { ScheduleSlot } from '@/domain/slot';
 import { findNextSlot } from '@/domain/slotRules';
 import { MINUTES_PER_DAY } from '@/domain/timeOfDay';
-import { useDeviceWeekTime } from './useDeviceWeekTime';
-import { usePrograms } from './usePrograms';
+import { useDeviceWeekTime } from '../device/useDeviceWeekTime';
+import { usePrograms } from '../programs/usePrograms';
 import { useSchedule } from './useSchedule';
 
 interface UpcomingSlot {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/context/FormatContext';
-import { useNextSlot } from './useNextSlot';
-import { useSchedule } from './useSchedule';
+import { useNextSlot } from '../schedule/useNextSlot';
+import { useSchedule } from '../schedule/useSchedule';
 import { useStatus } from './useStatus';
 
 /** Says why the current content is on the screen, and until when. `null` when nothing is playing. */

@@ -4,7 +4,7 @@ import { useFormat } from '@/context/FormatContext';
 import { MAX_FILE_BYTES } from '@/domain/limits';
 import { UploadRefusedError, type UploadRefusal } from '@/domain/upload/refusal';
 import type { Formatters } from '@/locales/formatters';
-import { useErrorMessage, type ErrorMessage } from './useErrorMessage';
+import { useErrorMessage, type ErrorMessage } from '../useErrorMessage';
 
 function formatValues(refusal: UploadRefusal, { formatBytes }: Formatters): Record<string, string> {
   switch (refusal.reason) {
