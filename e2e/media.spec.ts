@@ -3,14 +3,13 @@ import type { FakeDevice } from '@/dev/fake-device/fakeDevice';
 import { SHOP_WINDOW, SHOP_WINDOW_ID } from '@/dev/fake-device/profiles';
 import { SUMMER_SALE_PROGRAM } from '@/dev/sample-content/programs';
 import { createPlayRequest } from '@/tests/support/mediaItems';
+import { pressButton, waitForSheet } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getMediaTile, longPress, waitForSheet } from './support/mediaTab';
+import { getMediaTile, longPress } from './support/mediaTab';
 import { createSolidImage, measureLitRectangle } from './support/screenPixels';
 
 /** The devices' clocks stand still, so a list advances only with `advanceTime`. */
 const getNowMs = (): number => Date.parse('2027-01-13T11:55Z');
-
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 
 function getPlayRequest(device: FakeDevice) {
   const { source } = device.getStatus().playback;

@@ -1,7 +1,8 @@
 import { BAR_TICKER_ID, SHOP_WINDOW_ID } from '@/dev/fake-device/profiles';
 import { HAPPY_HOUR_PROGRAM, SAMPLE_PROGRAMS } from '@/dev/sample-content/programs';
+import { pressButton } from './support/controls';
 import { expect, test as baseTest } from './support/fixtures';
-import { chooseProgramAction, pressButton, renameProgram } from './support/programs';
+import { chooseProgramAction, renameProgram } from './support/programs';
 
 const test = baseTest.extend<{ openShopPrograms: () => Promise<void>; renameOffline: (name: string) => Promise<void> }>(
   {

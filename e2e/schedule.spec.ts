@@ -1,11 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 import { SHOP_WINDOW_ID } from '@/dev/fake-device/profiles';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { pickSlotTimes } from './support/scheduleTab';
 
 const SHEET_HANDLE_HEIGHT = 20;
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last();
 
 const getRect = (locator: Locator) => locator.evaluate((element): DOMRect => element.getBoundingClientRect().toJSON());
 

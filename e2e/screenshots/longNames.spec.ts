@@ -1,8 +1,8 @@
 import { SHOP_WINDOW_ID } from '@/dev/fake-device/profiles';
 import { LUNCH_MENU_PROGRAM } from '@/dev/sample-content/programs';
 import { readFileSync } from 'node:fs';
+import { pressButton } from '../support/controls';
 import { getMediaTile } from '../support/mediaTab';
-import { pressButton } from '../support/programs';
 import { pickFiles } from '../support/uploads';
 import { expect, test } from './support';
 

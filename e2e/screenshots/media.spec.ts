@@ -1,36 +1,36 @@
 import { BAR_TICKER, LOBBY_WALL, SHOP_WINDOW_ID } from '@/dev/fake-device/profiles';
-import { getMediaTile, longPress, waitForSheet } from '../support/mediaTab';
+import { pressButton, waitForSheet } from '../support/controls';
+import { getMediaTile, longPress } from '../support/mediaTab';
 import { expect, test } from './support';
 
 const WEDNESDAY_MORNING_MS = Date.parse('2027-01-13T10:08Z');
 
 test('media grid, selection and deletion', async ({ page, network, connectToDevice, openTab, capture, t }) => {
   network.getDevice(SHOP_WINDOW_ID).setClock(WEDNESDAY_MORNING_MS, 'UTC');
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).last().click();
   await connectToDevice(SHOP_WINDOW_ID);
   await openTab('media');
   await expect(page.getByText(t('media.onScreen'))).toBeVisible();
   await capture('media-grid');
 
-  await pressButton(t('media.sort.button', { order: t('media.sort.newest') }));
+  await pressButton(page, t('media.sort.button', { order: t('media.sort.newest') }));
   await capture('media-sort');
-  await pressButton(t('common.close'));
+  await pressButton(page, t('common.close'));
 
   await page.getByLabel(t('media.search')).fill('winter');
   await capture('media-no-match');
-  await pressButton(t('media.noMatch.action'));
+  await pressButton(page, t('media.noMatch.action'));
 
   await longPress(getMediaTile(page, 'Sunset loop.mp4'));
   await capture('media-menu');
-  await pressButton(t('common.delete'));
+  await pressButton(page, t('common.delete'));
   await capture('media-in-use');
-  await pressButton(t('common.ok'));
+  await pressButton(page, t('common.ok'));
 
-  await pressButton(t('media.select'));
+  await pressButton(page, t('media.select'));
   await capture('media-selection-empty');
   for (const name of ['Sale.png', 'Sunset loop.mp4', 'Coffee.jpg']) await getMediaTile(page, name).click();
   await capture('media-selection');
-  await pressButton(t('media.selection.delete'));
+  await pressButton(page, t('media.selection.delete'));
   await capture('media-delete');
 });
 

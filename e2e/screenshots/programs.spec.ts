@@ -3,7 +3,8 @@ import type { TFunction } from 'i18next';
 import { BAR_TICKER_ID, SHOP_WINDOW_ID } from '@/dev/fake-device/profiles';
 import { NIGHT_CLOCK_PROGRAM } from '@/dev/sample-content/programs';
 import { COMMON_CANVAS_SIZES } from '@/domain/programs/newProgramForm';
-import { chooseProgramAction, pressButton, renameProgram } from '../support/programs';
+import { pressButton } from '../support/controls';
+import { chooseProgramAction, renameProgram } from '../support/programs';
 import { expect, test } from './support';
 
 async function createProgram(page: Page, t: TFunction, templateName: string) {

@@ -1,4 +1,4 @@
-import { pressButton } from '../support/programs';
+import { pressButton } from '../support/controls';
 import { expect, test } from './support';
 
 test('a render error', async ({ page, t, capture }) => {

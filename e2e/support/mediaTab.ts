@@ -12,10 +12,3 @@ export async function longPress(target: Locator): Promise<void> {
   await expect(target.page().getByRole('dialog')).toBeVisible();
   await target.page().mouse.up();
 }
-
-/** Waits until a sheet has slid in: an earlier click would scroll the whole page to reach its target. */
-export async function waitForSheet(page: Page, name: string | RegExp): Promise<Locator> {
-  const sheet = page.getByRole('dialog', { name });
-  await expect(sheet).toBeInViewport({ ratio: 1 });
-  return sheet;
-}

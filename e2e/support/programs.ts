@@ -1,11 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { pressButton } from './controls';
 import { expect } from './fixtures';
-
-/** Presses the topmost button of that name: overlays come last in the document. */
-export async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
 
 export async function chooseProgramAction(page: Page, t: TFunction, programName: string, actionName: string) {
   await pressButton(page, t('programs.menu.open', { name: programName }));

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { waitForSheet } from './mediaTab';
+import { waitForSheet } from './controls';
 import { pickTime } from './pickTime';
 
 /** Sets both times in the Add slot sheet, which slides when it opens and when a notice changes its height. */

@@ -119,8 +119,8 @@ test('a new connection to the same device resumes from its offset', async () => 
   expect(hashBytes(device.readMediaFile(id))).toBe(LARGE_VIDEO_HASH);
 });
 
-test('a connection to another device leaves the queue waiting and lets the phone sleep', async () => {
-  const { network, services, stores, waitForPhases } = await startHeldUpload();
+test('a connection to another device leaves the queue waiting', async () => {
+  const { network, stores, waitForPhases } = await startHeldUpload();
   const otherDevice = network.getDevice(SHOP_WINDOW_ID);
 
   const { connection, workspace } = await signIn(stores, otherDevice);
@@ -129,6 +129,12 @@ test('a connection to another device leaves the queue waiting and lets the phone
   await waitForPhases('queued');
   expect(workspace.uploads.getState().uploads).toEqual([]);
   expect(otherDevice.requests.filter(({ path }) => path.startsWith('/uploads'))).toEqual([]);
+});
+
+test('a queue that waits for its device lets the phone sleep', async () => {
+  const { network, services, stores, waitForPhases } = await startHeldUpload();
+  await signIn(stores, network.getDevice(SHOP_WINDOW_ID));
+  await waitForPhases('queued');
   expect(services.upload.keepAwake.isAwake()).toBe(false);
 });
 
