@@ -4,7 +4,7 @@ import { useConnection } from '@/context/ConnectionContext';
 import { useToast, type ToastRequest } from '@/context/ToastContext';
 import type { DeviceStatus } from '@/domain/deviceStatus';
 import { getDarkReason } from '@/domain/screenLight';
-import { stopPlayback, turnScreenOn } from '@/stores/session/screenCommands';
+import { turnScreenOn } from '@/stores/session/screenCommands';
 import { playSuccessHaptic } from '../haptics';
 import { useNextSlot } from '../schedule/useNextSlot';
 import { useAction } from '../useAction';
@@ -14,7 +14,7 @@ type PlayCommand = (client: DeviceClient, overridesSchedule: boolean) => Promise
 interface ShowOnScreen {
   /** Plays on demand. If a slot will take over, the toast says when and offers to override it. */
   play: (name: string, command: PlayCommand, overridesSchedule?: boolean) => Promise<void>;
-  /** Shows a preview or a test pattern. The toast offers to stop it. */
+  /** Shows a preview or a test pattern. The caller shows the control that stops it. */
   preview: (name: string, command: (client: DeviceClient) => Promise<DeviceStatus>) => Promise<void>;
 }
 
@@ -48,12 +48,7 @@ export function useShowOnScreen(): ShowOnScreen {
 
   return {
     play,
-    preview: async (name, command) => {
-      const reply = await sendCommand(command);
-      reportResult(reply, {
-        title: t('home.sent.previewing', { name }),
-        action: { label: t('home.stop'), onPress: () => run(() => stopPlayback(status, reply.playback.source.kind)) },
-      });
-    },
+    preview: async (name, command) =>
+      reportResult(await sendCommand(command), { title: t('home.sent.previewing', { name }) }),
   };
 }
