@@ -14,7 +14,12 @@ HTMLMediaElement.prototype.play = function playUnlessInterrupted() {
   });
 };
 
-// A phone keeps the layout of a covered screen. The web stack removes it, and a FlashList of rows without height mounts them all.
-const coveredScreenStyle = document.createElement('style');
-coveredScreenStyle.textContent = `[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }`;
-document.head.append(coveredScreenStyle);
+// A phone keeps the layout of a covered screen. The web stack removes it, and a FlashList whose rows have no height
+// mounts them all. A CSS rule on the `style` attribute would do the same, but doubles the cost of every animated frame.
+new MutationObserver((mutations) => {
+  for (const { target } of mutations) {
+    if (!(target instanceof HTMLElement)) continue;
+    if (target.ariaHidden !== 'true') target.style.removeProperty('visibility');
+    else if (target.style.display === 'none') Object.assign(target.style, { display: 'flex', visibility: 'hidden' });
+  }
+}).observe(document.body, { subtree: true, attributeFilter: ['aria-hidden'] });
