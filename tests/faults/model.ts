@@ -20,7 +20,7 @@ export function listPhoneValues({ programs, drafts, schedule }: Workspace) {
   ];
 }
 
-export type Model = ReturnType<typeof createModel>;
+type Model = ReturnType<typeof createModel>;
 
 /**
  * The work saved for one device, as unique values: program names, layer texts and slots. A value is required until
