@@ -71,8 +71,11 @@ test('a strip', async ({ page, t, connectToDevice, openTab, capture }) => {
   await editor.addLayer('scroll');
   await capture('editor-13-strip');
   await editor.addLayer('clock');
-  await editor.getButton(t('editor.canvas.zoomIn')).click();
-  await capture('editor-14-strip-zoomed');
+  // A tablet shows the strip large enough, and has no zoom button.
+  if (test.info().project.name !== 'tablet') {
+    await editor.getButton(t('editor.canvas.zoomIn')).click();
+    await capture('editor-14-strip-zoomed');
+  }
   await editor.getButton(t('editor.layers.add')).click();
   await capture('editor-15-add-layer');
 });
