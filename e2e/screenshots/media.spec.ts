@@ -9,7 +9,7 @@ test('media grid, selection and deletion', async ({ page, network, connectToDevi
   network.getDevice(SHOP_WINDOW_ID).setClock(WEDNESDAY_MORNING_MS, 'UTC');
   await connectToDevice(SHOP_WINDOW_ID);
   await openTab('media');
-  await expect(page.getByText(t('media.onScreen'))).toBeVisible();
+  await expect(page.getByTestId('media-grid').getByText(t('media.onScreen'))).toBeVisible();
   await capture('media-grid');
 
   await pressButton(page, t('media.sort.button', { order: t('media.sort.newest') }));
