@@ -71,6 +71,7 @@ test('warnings, another phone and a reset', async ({ page, t, network, connectTo
 
   device.factoryReset();
   await expect(page.getByText(t('schedule.restore.notice'))).toBeVisible();
+  await expect(page.getByText(t('schedule.between.black'))).toBeVisible();
   await capture('schedule-reset');
   await getButton(page, t('schedule.send')).click();
   await capture('schedule-black-screen');
