@@ -3,7 +3,7 @@ import { pickTime } from '../support/pickTime';
 import { test } from './support';
 
 test('Settings', async ({ page, t, network, capture, connectToDevice, openTab }) => {
-  const getButton = (name: string) => page.getByRole('button', { name });
+  const getButton = (name: string) => page.getByRole('button', { name }).last();
   network.getDevice(SHOP_WINDOW_ID).setClock(Date.now() - 3_600_000, 'UTC');
   await connectToDevice(SHOP_WINDOW_ID);
   await openTab('settings');
