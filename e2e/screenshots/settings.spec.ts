@@ -1,6 +1,6 @@
 import { SHOP_WINDOW_ID } from '@/dev/fake-device/profiles';
 import { pickTime } from '../support/pickTime';
-import { test } from './support';
+import { expect, test } from './support';
 
 test('Settings', async ({ page, t, network, capture, connectToDevice, openTab }) => {
   const getButton = (name: string) => page.getByRole('button', { name }).last();
@@ -18,6 +18,7 @@ test('Settings', async ({ page, t, network, capture, connectToDevice, openTab })
   await getButton(`${t('settings.power.onTime')},`).click();
   await capture('settings-time-picker');
   await getButton(t('common.close')).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await pickTime(page, t, t('settings.power.offTime'), '07:00');
   await getButton(t('settings.power.save.timed')).scrollIntoViewIfNeeded();
   await capture('settings-timer-equal');
