@@ -1,7 +1,4 @@
-import { BackHandler, TextInput } from 'react-native';
-
-// BottomSheetTextInput calls currentlyFocusedInput on blur, and react-native-web lacks it.
-Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+import { BackHandler } from 'react-native';
 
 // react-native-web logs an error for each Back listener; a browser has no such button.
 Object.assign(BackHandler, { addEventListener: () => ({ remove: () => undefined }) });

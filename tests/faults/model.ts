@@ -20,8 +20,6 @@ export function listPhoneValues({ programs, drafts, schedule }: Workspace) {
   ];
 }
 
-type Model = ReturnType<typeof createModel>;
-
 /**
  * The work saved for one device, as unique values: program names, layer texts and slots. A value is required until
  * a user who sees it replaces or deletes it. The model knows nothing of revisions or sync states.

@@ -6,8 +6,6 @@ import { createAppStores } from '@/stores/appStores';
 import type { FaultyNetwork } from './faultyNetwork';
 import type { Scheduler } from './scheduler';
 
-type Phone = ReturnType<typeof createPhone>;
-
 /** The real stores on a storage that outlives them and whose writes can fail. */
 export function createPhone(network: FaultyNetwork, scheduler: Scheduler, log: (line: string) => void) {
   const storage = createMemoryStorage();
