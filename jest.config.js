@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const sharedOptions = {
@@ -25,6 +26,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // jest's default leaves one core idle, which doubles the time on a machine with two.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       ...sharedOptions,
