@@ -1,3 +1,5 @@
+import { clampNumber } from './clampNumber';
+
 /** The distance from an edge of the viewport within which a dragged row scrolls it. */
 const AUTO_SCROLL_EDGE_HEIGHT = 40;
 const MAX_AUTO_SCROLL_POINTS_PER_SEC = 600;
@@ -16,21 +18,16 @@ export interface RowDrag {
   translationY: number;
 }
 
-function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
-
 /** Returns the row's top within the viewport, which it does not leave. */
 function getViewportY({ startY, translationY, viewportHeight, rowHeight }: RowDrag): number {
   'worklet';
-  return clamp(startY + translationY, Math.min(0, startY), Math.max(viewportHeight - rowHeight, startY));
+  return clampNumber(startY + translationY, Math.min(0, startY), Math.max(viewportHeight - rowHeight, startY));
 }
 
 /** Returns the dragged row's position in rows from the list's top. It drops at the nearest integer. */
 export function getDragPosition(drag: RowDrag, scrollOffset: number): number {
   'worklet';
-  return clamp((getViewportY(drag) + scrollOffset - drag.listTop) / drag.rowHeight, 0, drag.rowCount - 1);
+  return clampNumber((getViewportY(drag) + scrollOffset - drag.listTop) / drag.rowHeight, 0, drag.rowCount - 1);
 }
 
 /** Returns points per second, positive downward. It is 0 unless the row was dragged toward an edge that hides rows. */

@@ -1,3 +1,5 @@
+import { clampNumber } from '@/domain/clampNumber';
+
 export const MIN_CHUNK_BYTES = 128 * 2 ** 10;
 /** Carries a typical reduced photo in one request. */
 export const INITIAL_CHUNK_BYTES = 2 ** 20;
@@ -15,5 +17,5 @@ export function estimateRate(previousBytesPerSec: number | null, byteCount: numb
 }
 
 export function getChunkBytes(bytesPerSec: number): number {
-  return Math.min(Math.max(Math.round(bytesPerSec * TARGET_CHUNK_DURATION_SEC), MIN_CHUNK_BYTES), MAX_CHUNK_BYTES);
+  return clampNumber(Math.round(bytesPerSec * TARGET_CHUNK_DURATION_SEC), MIN_CHUNK_BYTES, MAX_CHUNK_BYTES);
 }
